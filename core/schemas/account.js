@@ -1,0 +1,33 @@
+import * as z from 'zod';
+
+import { lineOfText } from './common.js';
+
+// bcrypt ignores everything past 72 bytes, so a longer password would be weaker than it looks.
+const fitsBcrypt = (text) => new TextEncoder().encode(text).length <= 72;
+
+export const emailSchema = z
+  .string('Enter your email address.')
+  .trim()
+  .toLowerCase()
+  .max(254, 'That address is too long.')
+  .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an address like name@example.com.');
+
+export const currentPasswordSchema = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .refine(fitsBcrypt, 'That password is too long.');
+
+export const newPasswordSchema = z
+  .string('Choose a password.')
+  .min(8, 'Use at least 8 characters.')
+  .refine(fitsBcrypt, 'That password is too long.');
+
+export const displayNameSchema = lineOfText(60).min(1, 'Enter your name.');
+
+export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
+
+export const registrationSchema = z.object({
+  displayName: displayNameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+});

@@ -1,0 +1,59 @@
+import { createSecretKey } from 'node:crypto';
+
+import * as z from 'zod';
+
+import { SetupError } from './lib/errors.js';
+import { DEMO_PARK_DIR } from './lib/paths.js';
+import { parsePaymentKey, parseTicketKeys } from './lib/signingKeys.js';
+
+const required = () => z.string('is not set');
+const secret = (length) => z.string('is not set').min(length, `needs ${length} characters or more`);
+
+const parsedBy = (parse) =>
+  required().transform((text, context) => {
+    try {
+      return parse(text);
+    } catch (error) {
+      context.issues.push({ code: 'custom', message: error.message, input: undefined });
+      return z.NEVER;
+    }
+  });
+
+const settings = z.object({
+  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  PARK_DIR: z.string().default(DEMO_PARK_DIR),
+  MONGO_URL: required(),
+  OPERATOR_KEY: required().optional(),
+  JWT_SECRET: secret(32),
+  TICKET_KEYS: parsedBy(parseTicketKeys),
+  PAYMENT_PUBLIC_KEY: parsedBy(parsePaymentKey),
+  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  CORS_ORIGINS: z.string().default(''),
+});
+
+/** The variables that are set. An empty one counts as unset. */
+export const setVariables = (env) =>
+  Object.fromEntries(Object.entries(env).filter(([, value]) => value));
+
+/** @param mode `demo` or `live` */
+export function readConfig(env, mode) {
+  const { data, error } = settings.safeParse(setVariables(env));
+  if (error) {
+    const lines = error.issues.map(({ path, message }) => `  ${path[0]}: ${message}`);
+    throw new SetupError(`The server cannot start with these settings:\n${lines.join('\n')}`);
+  }
+  return {
+    mode,
+    port: data.PORT,
+    host: data.HOST,
+    parkDir: data.PARK_DIR,
+    mongoUrl: data.MONGO_URL,
+    operatorKey: data.OPERATOR_KEY,
+    sessionKey: createSecretKey(Buffer.from(data.JWT_SECRET)),
+    ticketKeys: data.TICKET_KEYS,
+    paymentKey: data.PAYMENT_PUBLIC_KEY,
+    trustProxy: data.TRUST_PROXY,
+    corsOrigins: data.CORS_ORIGINS.split(/[\s,]+/).filter(Boolean),
+  };
+}

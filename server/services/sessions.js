@@ -1,0 +1,27 @@
+import jwt from 'jsonwebtoken';
+
+import { DAY_MS } from '../../core/dates.js';
+import { runtime } from '../lib/runtime.js';
+import { Session } from '../models/Session.js';
+
+const LIFETIME_DAYS = 400;
+
+/** Signs a device in, and resolves to its token. */
+export async function openSession(userId) {
+  const expiresAt = new Date(Date.now() + LIFETIME_DAYS * DAY_MS);
+  const session = await Session.create({ userId, expiresAt });
+  return jwt.sign({ sid: session._id }, runtime.config.sessionKey, {
+    expiresIn: `${LIFETIME_DAYS}d`,
+  });
+}
+
+/** The live session behind a token, or null. */
+export async function sessionOf(token) {
+  let claims;
+  try {
+    claims = jwt.verify(token, runtime.config.sessionKey, { algorithms: ['HS256'] });
+  } catch {
+    return null;
+  }
+  return Session.collection.findOne({ _id: claims.sid });
+}
