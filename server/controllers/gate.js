@@ -1,0 +1,3 @@
+import { scanTicket } from '../services/gate.js';
+
+export const scan = ({ body }) => scanTicket(body);

@@ -1,0 +1,90 @@
+import { defineModel } from './define.js';
+
+const line = {
+  _id: false,
+  productId: String,
+  name: String,
+  qty: Number,
+  priceMinor: Number,
+  holderNames: { type: [String], default: undefined },
+  mediaId: String,
+};
+
+/** One verified receipt. It either paid the order or is due back, for a `reason`. */
+const charge = {
+  _id: false,
+  chargeId: String,
+  amountMinor: Number,
+  currency: String,
+  at: Date,
+  status: { type: String, enum: ['applied', 'refundDue', 'refunded'] },
+  reason: String,
+};
+
+const refund = {
+  _id: false,
+  amountMinor: Number,
+  reason: String,
+  at: Date,
+  chargeId: String,
+  ticketIds: { type: [String], default: undefined },
+};
+
+const only = (partialFilterExpression, options) => ({ partialFilterExpression, ...options });
+
+export const Order = defineModel(
+  'Order',
+  {
+    userId: String,
+    /** A digest of the buyer and their Idempotency-Key. */
+    requestKey: String,
+    kind: { type: String, required: true },
+    reference: { type: String, required: true },
+    visitDate: { type: String, required: true },
+    lines: [line],
+    /** How much of the day's capacity it takes while it is pending, and at the moment it is paid. */
+    places: { type: Number, required: true },
+    totalMinor: { type: Number, required: true },
+    currency: { type: String, required: true },
+    exponent: { type: Number, required: true },
+    status: { type: String, enum: ['pending', 'paid', 'failed', 'refunded'], required: true },
+    failureReason: String,
+    holdEndsAt: { type: Date, required: true },
+    charges: [charge],
+    refunds: [refund],
+    createdAt: { type: Date, required: true },
+    paidAt: Date,
+  },
+  [
+    [{ userId: 1, createdAt: -1 }],
+    [{ reference: 1 }, { unique: true }],
+    [{ requestKey: 1 }, { unique: true, sparse: true }],
+    [{ holdEndsAt: 1 }, only({ status: 'pending' })],
+    [{ userId: 1, status: 1 }, only({ status: 'pending' })],
+    [{ 'charges.chargeId': 1 }, only({ 'charges.chargeId': { $exists: true } }, { unique: true })],
+    [{ 'charges.status': 1 }, only({ 'charges.status': 'refundDue' })],
+    [{ 'charges.at': 1 }, { sparse: true }],
+    [{ 'refunds.at': 1 }, { sparse: true }],
+  ],
+);
+
+export const orderRecord = (order) => ({
+  id: order._id,
+  userId: order.userId,
+  kind: order.kind,
+  reference: order.reference,
+  visitDate: order.visitDate,
+  lines: order.lines,
+  totalMinor: order.totalMinor,
+  currency: order.currency,
+  exponent: order.exponent,
+  status: order.status,
+  failureReason: order.failureReason,
+  holdEndsAt: order.holdEndsAt,
+  refunds: order.refunds,
+  refundDueMinor: order.charges
+    .filter(({ status, currency }) => status === 'refundDue' && currency === order.currency)
+    .reduce((sum, { amountMinor }) => sum + amountMinor, 0),
+  createdAt: order.createdAt,
+  paidAt: order.paidAt,
+});
