@@ -31,3 +31,18 @@ export const registrationSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
 });
+
+export const passwordChangeSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export const passwordResetSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string('Enter the code from guest services.')
+    .trim()
+    .min(1, 'Enter the code from guest services.')
+    .max(40, 'That code is too long.'),
+  newPassword: newPasswordSchema,
+});

@@ -1,14 +1,31 @@
 import { notFound } from '../lib/errors.js';
 import { Session } from '../models/Session.js';
 import { User, userRecord } from '../models/User.js';
-import { checkCredentials, createAccount } from '../services/accounts.js';
+import {
+  changePassword,
+  checkCredentials,
+  createAccount,
+  resetPassword,
+  wrongCredentials,
+} from '../services/accounts.js';
 import { openSession } from '../services/sessions.js';
 
-const signedIn = async (user) => ({ token: await openSession(user._id), user: userRecord(user) });
+async function signedIn(user) {
+  const token = await openSession(user._id);
+  // A password change that came while the old one was being checked has missed this session.
+  if (!(await User.exists({ _id: user._id, passwordHash: user.passwordHash }))) {
+    throw wrongCredentials();
+  }
+  return { token, user: userRecord(user) };
+}
 
 export const register = async ({ body }) => signedIn(await createAccount(body));
 
 export const signIn = async ({ body }) => signedIn(await checkCredentials(body));
+
+export const signInWithCode = async ({ body }) => signedIn(await resetPassword(body));
+
+export const replacePassword = ({ body, ...caller }) => changePassword(caller, body);
 
 export async function signOut({ sessionId }) {
   await Session.deleteOne({ _id: sessionId });

@@ -6,6 +6,7 @@ export const User = defineModel(
     displayName: { type: String, required: true },
     email: { type: String, required: true },
     passwordHash: { type: String, required: true },
+    resetCode: { digest: String, expiresAt: Date },
     createdAt: { type: Date, required: true },
     notifyNews: { type: Boolean, default: false },
     notifyVq: { type: Boolean, default: true },

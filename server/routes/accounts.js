@@ -1,11 +1,18 @@
-import { registrationSchema, signInSchema } from '../../core/schemas/account.js';
+import {
+  passwordChangeSchema,
+  passwordResetSchema,
+  registrationSchema,
+  signInSchema,
+} from '../../core/schemas/account.js';
 import * as accounts from '../controllers/accounts.js';
+import { addressLimit } from '../middleware/addressLimit.js';
 
 export default [
   {
     call: 'POST /auth/register',
     summary: 'Create an account and sign in',
     access: 'public',
+    before: [addressLimit],
     body: registrationSchema,
     status: 201,
     handle: accounts.register,
@@ -14,8 +21,24 @@ export default [
     call: 'POST /auth/login',
     summary: 'Sign in',
     access: 'public',
+    before: [addressLimit],
     body: signInSchema,
     handle: accounts.signIn,
+  },
+  {
+    call: 'POST /auth/password',
+    summary: 'Change the password, and sign other devices out',
+    access: 'guest',
+    body: passwordChangeSchema,
+    handle: accounts.replacePassword,
+  },
+  {
+    call: 'POST /auth/reset',
+    summary: 'Set a password with a code from guest services, and sign in',
+    access: 'public',
+    before: [addressLimit],
+    body: passwordResetSchema,
+    handle: accounts.signInWithCode,
   },
   {
     call: 'POST /auth/logout',

@@ -1,15 +1,27 @@
+import { randomBytes } from 'node:crypto';
+
 import bcrypt from 'bcrypt';
 
+import { HOUR_MS } from '../../core/dates.js';
+import { RESET_CODE } from '../../core/ticketCodes.js';
 import { now } from '../lib/clock.js';
-import { HttpError, isDuplicateKey } from '../lib/errors.js';
+import { digestOf } from '../lib/digest.js';
+import { HttpError, isDuplicateKey, notFound } from '../lib/errors.js';
+import { inTransaction } from '../lib/transaction.js';
+import { Session } from '../models/Session.js';
 import { User } from '../models/User.js';
+import { writeAudit } from './audit.js';
+import { forgetFailures, throttled } from './throttle.js';
 
 const BCRYPT_COST = 10;
 // Checked when an address has no account, so that both refusals take the same time.
 const DECOY_HASH = bcrypt.genSaltSync(BCRYPT_COST).padEnd(60, '.');
+const RESET_CODE_MS = HOUR_MS;
+
+const hashOf = (password) => bcrypt.hash(password, BCRYPT_COST);
 
 export async function createAccount({ email, password, displayName }) {
-  const passwordHash = await bcrypt.hash(password, BCRYPT_COST);
+  const passwordHash = await hashOf(password);
   try {
     return await User.create({ email, displayName, passwordHash, createdAt: now() });
   } catch (error) {
@@ -18,9 +30,67 @@ export async function createAccount({ email, password, displayName }) {
   }
 }
 
+const passwordMatches = (email, user, password) =>
+  throttled('password', email, () => bcrypt.compare(password, user?.passwordHash ?? DECOY_HASH));
+
+export const wrongCredentials = () =>
+  new HttpError(401, 'wrongCredentials', 'That email and password do not match.');
+
 export async function checkCredentials({ email, password }) {
   const user = await User.findOne({ email }).lean();
-  const matches = await bcrypt.compare(password, user?.passwordHash ?? DECOY_HASH);
-  if (user && matches) return user;
-  throw new HttpError(401, 'wrongCredentials', 'That email and password do not match.');
+  if ((await passwordMatches(email, user, password)) && user) return user;
+  throw wrongCredentials();
+}
+
+/** Stores a password for the account that matches, and signs out every device but `keep`. */
+async function setPassword(filter, password, keep) {
+  const update = { passwordHash: await hashOf(password), $unset: { resetCode: '' } };
+  return inTransaction(async (session) => {
+    const options = { session, returnDocument: 'after', lean: true };
+    const user = await User.findOneAndUpdate(filter, update, options);
+    if (user) await Session.deleteMany({ userId: user._id, _id: { $ne: keep } }, { session });
+    return user;
+  });
+}
+
+export async function changePassword({ userId, sessionId }, { currentPassword, newPassword }) {
+  const user = await User.findById(userId).lean();
+  if (!user) throw notFound('account');
+  const changed =
+    (await passwordMatches(user.email, user, currentPassword)) &&
+    (await setPassword({ _id: userId, passwordHash: user.passwordHash }, newPassword, sessionId));
+  // Not a 401, which would sign the app out.
+  if (!changed) {
+    const details = { field: 'currentPassword' };
+    throw new HttpError(403, 'wrongPassword', 'That is not your current password.', details);
+  }
+}
+
+/** A one-time code for guest services to hand over. It replaces any earlier one. */
+export async function issueResetCode(operator, email) {
+  const code = RESET_CODE.make(randomBytes);
+  const expiresAt = new Date(now() + RESET_CODE_MS);
+  const resetCode = { digest: digestOf(code), expiresAt };
+  await inTransaction(async (session) => {
+    const user = await User.findOneAndUpdate({ email }, { resetCode }, { session, lean: true });
+    if (!user) throw notFound('account');
+    await writeAudit(operator, { action: 'account.resetCode', subject: user._id }, session);
+  });
+  await forgetFailures('resetCode', email);
+  return { code, expiresAt };
+}
+
+export async function resetPassword({ email, code, newPassword }) {
+  const filter = {
+    email,
+    'resetCode.digest': digestOf(RESET_CODE.read(code)),
+    'resetCode.expiresAt': { $gt: now() },
+  };
+  const user = await throttled('resetCode', email, () => setPassword(filter, newPassword, null));
+  if (!user) {
+    const message = 'That code is wrong or has expired. Ask guest services for a new one.';
+    throw new HttpError(400, 'wrongCode', message, { field: 'code' });
+  }
+  await forgetFailures('password', email);
+  return user;
 }

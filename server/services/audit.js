@@ -1,4 +1,5 @@
 import { now } from '../lib/clock.js';
+import { notFound } from '../lib/errors.js';
 import { AuditEntry } from '../models/AuditEntry.js';
 
 /**
@@ -8,4 +9,17 @@ import { AuditEntry } from '../models/AuditEntry.js';
 export async function writeAudit(operator, { action, subject, details }, session) {
   const entry = { at: now(), actor: operator.name, keyId: operator.id, action, subject, details };
   await AuditEntry.create([entry], { session });
+}
+
+/** A page of the log, newest first. `before` is the id of the last entry of the previous page. */
+export async function readAudit({ subject, before, limit }) {
+  const filter = subject ? { subject } : {};
+  if (before) {
+    const last = await AuditEntry.findById(before).lean();
+    if (!last) throw notFound('audit entry');
+    filter.at = { $lte: last.at };
+    filter.$or = [{ at: { $lt: last.at } }, { _id: { $lt: before } }];
+  }
+  const entries = await AuditEntry.find(filter).sort('-at -_id').limit(limit).lean();
+  return entries.map(({ _id, ...entry }) => ({ id: _id, ...entry }));
 }
