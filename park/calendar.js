@@ -2,6 +2,7 @@ import { tzOffset, tzScan } from '@date-fns/tz';
 
 import { addDays, DAY_MS, daysBetween } from '../core/dates.js';
 import { createParkTime } from '../core/parkTime.js';
+import { weekdayKey } from './recurrence.js';
 
 const PUBLISHED_DAYS = 365;
 const OFFSET_REACH_DAYS = 3 * 366;
@@ -23,7 +24,8 @@ export function createCalendar({ timeZone, hours, season }, nowMs) {
 
   function dayOn(date) {
     const inSeason = !season || (season.from <= date && date <= season.to);
-    const rule = hours.dates[date] ?? (inSeason ? hours.default : SHUT);
+    const usual = hours.weekdays?.[weekdayKey(date)] ?? hours.default;
+    const rule = hours.dates[date] ?? (inSeason ? usual : SHUT);
     return rule.closed ? { date, ...SHUT } : { date, ...rule, closed: false };
   }
 

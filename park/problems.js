@@ -26,3 +26,6 @@ export function createFindings() {
     about: (file) => ({ problem: noteIn(problems, file), warning: noteIn(warnings, file) }),
   };
 }
+
+export const inReadingOrder = (findings) =>
+  findings.toSorted((a, b) => a.file.localeCompare(b.file) || (a.row ?? 0) - (b.row ?? 0));

@@ -1,50 +1,55 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
-import * as z from 'zod';
-
-import { dateSchema, idSchema, timeSchema } from '../core/schemas/common.js';
-
-function isTimeZone(timeZone) {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
+import { createFindings } from './problems.js';
+import { openSettingsFile, SETTINGS_FILE } from './settingsFile.js';
+import { settingsSchema } from './settingsSchema.js';
+import { fitsHours } from './shows.js';
 
 const exponentOf = (currency) =>
   new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
     .maximumFractionDigits;
 
-const hours = z.union([
-  z.object({ closed: z.literal(true) }),
-  z.object({ opensAt: timeSchema, closesAt: timeSchema }),
-]);
+const asSentence = (text) => (text.endsWith('.') ? text : `${text}.`);
 
-const product = z.object({
-  id: idSchema,
-  kind: z.enum(['ticket', 'photoPass', 'print']).default('ticket'),
-  name: z.string().min(1),
-  description: z.string().default(''),
-  priceMinor: z.int().min(0),
-  maxPerOrder: z.int().min(1).max(100),
-  validDates: z.array(dateSchema).optional(),
-  days: z.int().min(0).default(0),
-});
+function causeOf(issue) {
+  if (issue.code === 'invalid_key') return issue.issues[0].message;
+  return issue.input === undefined ? 'Is missing.' : asSentence(issue.message);
+}
 
-const settingsSchema = z.object({
-  name: z.string().min(1),
-  timeZone: z.string().refine(isTimeZone, 'Use an IANA zone name, like Europe/London.'),
-  currency: z.enum(Intl.supportedValuesOf('currency'), 'Use an ISO 4217 code, like USD.'),
-  attribution: z.string().default(''),
-  dailyCapacity: z.int().min(1).optional(),
-  season: z.object({ from: dateSchema, to: dateSchema }).optional(),
-  hours: z.object({ default: hours, dates: z.record(dateSchema, hours).default({}) }),
-  products: z.array(product),
-});
+/** The keys that the schema dropped. Most are misspellings of an optional key. */
+function unknownKeys(given, kept, keys = []) {
+  if (typeof given !== 'object' || given === null) return [];
+  const entries = Array.isArray(given) ? [...given.entries()] : Object.entries(given);
+  return entries.flatMap(([key, value]) =>
+    Object.hasOwn(kept, key) ? unknownKeys(value, kept[key], [...keys, key]) : [[...keys, key]],
+  );
+}
 
-export async function readSettings(dir) {
-  const settings = settingsSchema.parse(JSON.parse(await readFile(path.join(dir, 'park.json'))));
+function timesNeverShown({ shows, hours }) {
+  const days = [hours.default, ...Object.values(hours.weekdays), ...Object.values(hours.dates)];
+  return shows.flatMap(({ times }, index) =>
+    times
+      .map((time, position) => ({ time, keys: ['shows', index, 'times', position] }))
+      .filter(({ time }) => !days.some((day) => fitsHours(day, time))),
+  );
+}
+
+/** The checked contents of park.json, or null once its problems are in `findings`. */
+export async function readSettings(dir, findings = createFindings()) {
+  const { problem, warning } = findings.about(SETTINGS_FILE);
+  const { value, at, fault } = await openSettingsFile(dir);
+  if (fault) {
+    problem(...fault);
+    return null;
+  }
+  const { data: settings, error } = settingsSchema.safeParse(value, { reportInput: true });
+  if (error) {
+    for (const issue of error.issues) problem(...at(issue.path, causeOf(issue)));
+    return null;
+  }
+  for (const keys of unknownKeys(value, settings)) {
+    warning(...at(keys, 'This key is not known, and is ignored.'));
+  }
+  for (const { time, keys } of timesNeverShown(settings)) {
+    warning(...at(keys, `The park is never open at ${time}, so this show is never listed.`));
+  }
   return { ...settings, exponent: exponentOf(settings.currency) };
 }

@@ -3,17 +3,28 @@ import { createServer } from 'node:http';
 
 import { createCalendar } from '../park/calendar.js';
 import { loadPark } from '../park/loadPark.js';
+import { describeProblem, ParkError } from '../park/problems.js';
 import { createApp } from './app.js';
 import { closeDatabase, openDatabase } from './database.js';
 import { now } from './lib/clock.js';
 import { SetupError } from './lib/errors.js';
 import { importFolder } from './lib/importFolder.js';
 import { startJobs } from './lib/jobs.js';
+import { log } from './lib/log.js';
+import { CACHE_DIR } from './lib/paths.js';
 import { runtime } from './lib/runtime.js';
 
 const DRAIN_MS = 10_000;
 
 const load = async (folder) => (await importFolder(new URL(folder, import.meta.url))).flat();
+
+async function readPark(dir) {
+  const park = await loadPark(dir, { cacheDir: CACHE_DIR }).catch((error) => {
+    throw error instanceof ParkError ? new SetupError(error.message) : error;
+  });
+  for (const warning of park.warnings) log.info(describeProblem(warning));
+  return park;
+}
 
 async function listen(app, { host, port }) {
   const server = createServer({ keepAliveTimeout: 65_000 }, app);
@@ -37,7 +48,7 @@ async function drain(server) {
  * `prepare` runs before the first request. The demo passes its own routes, jobs and `prepare`.
  */
 export async function startServer(config, extra = {}) {
-  const park = await loadPark(config.parkDir);
+  const park = await readPark(config.parkDir);
   Object.assign(runtime, { config, park, calendar: createCalendar(park.settings, now()) });
   const routes = [...(await load('routes/')), ...(extra.routes ?? [])];
   const jobs = [...(await load('jobs/')), ...(extra.jobs ?? [])];

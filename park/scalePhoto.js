@@ -1,0 +1,48 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import sharp from 'sharp';
+
+// A phone's full width at three pixels to the point. Every photo is also bundled into the app.
+const MAX_SIDE = 1200;
+const QUALITY = 76;
+const READY_BYTES = 150_000;
+const INPUT = { limitInputPixels: 120_000_000, autoOrient: true };
+
+const isReady = ({ format, width, height, exif, xmp }, bytes) =>
+  format === 'webp' &&
+  Math.max(width, height) <= MAX_SIDE &&
+  bytes.length <= READY_BYTES &&
+  !exif &&
+  !xmp;
+
+const scale = (bytes, { format }) =>
+  sharp(bytes, INPUT)
+    .resize(MAX_SIDE, MAX_SIDE, { fit: 'inside', withoutEnlargement: format !== 'svg' })
+    .webp({ quality: QUALITY })
+    .toBuffer();
+
+async function keep(file, bytes) {
+  // Several processes start at once, and none may read a half-written file.
+  const draft = `${file}.${randomUUID()}`;
+  await mkdir(path.dirname(file), { recursive: true });
+  await writeFile(draft, bytes);
+  await rename(draft, file);
+}
+
+/** A picture as an upright, phone-sized WebP with no metadata. `cacheDir` keeps it for next time. */
+export async function scalePhoto(bytes, cacheDir) {
+  const metadata = await sharp(bytes, INPUT).metadata();
+  if (isReady(metadata, bytes)) return bytes;
+  if (!cacheDir) return scale(bytes, metadata);
+
+  const hash = createHash('sha256').update(bytes).digest('hex');
+  const file = path.join(cacheDir, 'photos', `${hash}-${MAX_SIDE}-${QUALITY}.webp`);
+  const kept = await readFile(file).catch(() => null);
+  if (kept) return kept;
+  const scaled = await scale(bytes, metadata);
+  // A read-only disk costs time at the next start, and nothing else.
+  await keep(file, scaled).catch(() => {});
+  return scaled;
+}

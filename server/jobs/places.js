@@ -1,0 +1,3 @@
+import { rememberPlaces } from '../services/content.js';
+
+export default { name: 'places', prepare: rememberPlaces };
