@@ -1,0 +1,106 @@
+// Restores the junctions that simplified or carelessly drawn lines have lost.
+import { flatDistance, nearestOnSegment } from '../../../core/geo.js';
+import { LAST_RESORT } from '../../../core/pathGraph.js';
+import { MapRefusal, MAX_OVERLAP } from '../limits.js';
+import { boxOf, crossing, indexByBox } from '../shapes.js';
+import { CLOSED } from './network.js';
+
+export const JOIN_M = 3;
+// Ways already joined this closely need no repair, and one could skip a few steps or a gate.
+const ALREADY_JOINED_M = 12;
+const TOUCHING_M = 0.5;
+
+/** A function that finds the open segments which touch a box. */
+export function indexSegments(ways) {
+  const segments = ways.filter(({ flags }) => !(flags & CLOSED)).flatMap((way) => way.segments);
+  segments.forEach((segment, order) => (segment.order = order));
+  const find = indexByBox(segments, ({ line }) => boxOf(line));
+  function segmentsIn(box) {
+    const found = find(box);
+    if (found.length <= MAX_OVERLAP) return found;
+    throw new MapRefusal(
+      `Over ${MAX_OVERLAP.toLocaleString('en')} pieces of path overlap in one spot. ` +
+        'Remove repeated lines and stray points.',
+    );
+  }
+  return { segments, segmentsIn };
+}
+
+/** Joins ways that cross at one level. */
+export function joinCrossings(network, { segments, segmentsIn }) {
+  for (const segment of segments) {
+    for (const other of segmentsIn(boxOf(segment.line))) {
+      if (other.order <= segment.order || other.way.level !== segment.way.level) continue;
+      const shares = crossing(segment.line, other.line);
+      if (!shares) continue;
+      const node = network.nodeOn(segment, shares[0]);
+      network.link(node, network.nodeOn(other, shares[1], node), 0);
+    }
+  }
+}
+
+/** Whether a bridge or tunnel comes to the ground at this end, or goes on as another piece. */
+export const landsAt = (way, node) =>
+  way.level === 0 ||
+  node.ways.some(({ level }) => level === 0) ||
+  node.ways.every((other) => other === way || other.level !== way.level);
+
+/** Every open end of a way, as `{way, node}`. */
+export const openEnds = (ways) =>
+  ways
+    .filter(({ flags }) => !(flags & CLOSED))
+    .flatMap((way) => way.ends.map((node) => ({ way, node })));
+
+/** Whether one way passes over or under another, away from the ends of the first. */
+function passesOver(way, other, { segmentsIn }) {
+  const isAtEnd = ([a, b]) =>
+    way.ends.some(({ xy }) => nearestOnSegment(xy, a, b).gap <= TOUCHING_M);
+  return way.segments.some(({ line }) =>
+    segmentsIn(boxOf(line)).some(
+      (segment) => segment.way === other && crossing(line, segment.line) && !isAtEnd(segment.line),
+    ),
+  );
+}
+
+/** Where an end could join a segment, as `{share, xy, gap}`, or null. */
+function spotOn(segment, { way, node }, index) {
+  const other = segment.way;
+  const isLevel = other.level === way.level;
+  if (!isLevel) {
+    if (!landsAt(way, node)) return null;
+    const [raised, flat] = way.level === 0 ? [other, way] : [way, other];
+    if (passesOver(raised, flat, index)) return null;
+  }
+  if (!other.isSteps && (isLevel || other.level === 0)) {
+    return nearestOnSegment(node.xy, ...segment.line);
+  }
+  // Steps, and bridges and tunnels from another level, are entered only at their ends.
+  const [first, last] = [segment.stops[0], segment.stops.at(-1)];
+  return [first, last]
+    .filter((stop) => other.ends.includes(stop.node) && (isLevel || landsAt(other, stop.node)))
+    .map(({ share, node: { xy } }) => ({ share, xy, gap: flatDistance(xy, node.xy) }))
+    .sort((a, b) => a.gap - b.gap)[0];
+}
+
+/** Joins each end to the ways that pass within JOIN_M of it with no fence between, nearest first. */
+export function joinEnds(network, ways, index, fences) {
+  const repairs = openEnds(ways).flatMap((end) =>
+    index
+      .segmentsIn(boxOf([end.node.xy], JOIN_M))
+      .filter(({ way }) => !end.node.ways.includes(way))
+      .map((segment) => ({ ...end, segment, ...spotOn(segment, end, index) }))
+      .filter(({ node, xy, gap }) => gap <= JOIN_M && !fences.crosses([node.xy, xy]))
+      // A queue line that only runs beside a path must not crowd out that path's own repair.
+      .map((repair) => ({
+        ...repair,
+        flags: (end.way.flags | repair.segment.way.flags) & LAST_RESORT,
+      })),
+  );
+  repairs.sort((a, b) => a.flags - b.flags || a.gap - b.gap);
+  for (const { node, segment, share, flags } of repairs) {
+    const target = network.nodeOn(segment, share);
+    const barred = flags ? 0 : LAST_RESORT;
+    if (!network.isWithin(node, target, ALREADY_JOINED_M, barred))
+      network.link(node, target, flags);
+  }
+}

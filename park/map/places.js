@@ -1,0 +1,141 @@
+// Takes a park's places from its map's tags.
+import { flatDistance, roundPosition } from '../../core/geo.js';
+import { CATEGORIES } from '../../core/placeCategories.js';
+import { isLand } from './lands.js';
+import { anchorOf, boxOf, greatest, indexByBox } from './shapes.js';
+import { isBuilding, isPrivate, kindsBy, metresOf, nameKey } from './tags.js';
+
+const categoryOf = kindsBy({
+  coaster: ['attraction=roller_coaster|alpine_coaster', 'roller_coaster=track|station'],
+  thrill: ['attraction=drop_tower|bungee_jumping|pendulum_ride|pirate_ship|swing_carousel'],
+  water: ['attraction=water_slide|log_flume|river_rafting|water_ride|lazy_river'],
+  dark: ['attraction=dark_ride'],
+  family: ['attraction=carousel|big_wheel|bumper_car|boat_ride|maze|summer_toboggan'],
+  kids: ['attraction=kiddie_ride'],
+  transport: ['attraction=train'],
+  play: ['leisure=playground'],
+  animal: ['attraction=animal', 'tourism=aquarium|zoo'],
+  theatre: ['amenity=theatre|cinema'],
+  outdoor: ['leisure=bandstand', 'amenity=stage'],
+  restaurant: ['amenity=restaurant'],
+  quick: ['amenity=fast_food|food_court'],
+  cafe: ['amenity=cafe'],
+  snack: ['amenity=ice_cream', 'shop=ice_cream|bakery'],
+  bar: ['amenity=bar|pub|biergarten'],
+  gifts: ['shop=gift|toys'],
+  sweets: ['shop=confectionery|chocolate'],
+  photo: ['shop=photo'],
+  toilets: ['amenity=toilets'],
+  firstAid: ['amenity=first_aid', 'emergency=first_aid', 'healthcare=first_aid'],
+  entrance: ['entrance=main'],
+  guestServices: ['information=office|visitor_centre', 'amenity=lost_property_office'],
+  lockers: ['amenity=luggage_locker|locker|lockers'],
+  atm: ['amenity=atm'],
+  babyCare: ['amenity=baby_care|nursing_room'],
+  drinkingWater: ['amenity=drinking_water'],
+  quietRoom: ['amenity=quiet_room'],
+  parking: ['amenity=parking'],
+});
+const plainTypeOf = kindsBy({
+  ride: ['attraction', 'tourism=attraction'],
+  shop: ['shop'],
+  service: ['entrance=yes'],
+});
+
+/** `{type, category}` for tags that describe a place, or null. */
+export function kindOfPlace(tags) {
+  const category = categoryOf(tags);
+  if (category) return { type: CATEGORIES[category].type, category };
+  // Information boards are everywhere; one that fills a building is the guest services desk.
+  if (tags.tourism === 'information' && isBuilding(tags)) {
+    return { type: 'service', category: 'guestServices' };
+  }
+  const type = plainTypeOf(tags);
+  return type ? { type, category: type === 'service' ? 'entrance' : '' } : null;
+}
+
+const RIDER_HEIGHTS_M = [0.5, 2.5];
+// Further apart than this, two kiosks or toilets of one name are two places.
+const SAME_PLACE_M = 20;
+
+function heightCm(text) {
+  const written = metresOf(text);
+  // Mappers often leave the unit off centimetres; no rider is 100 metres tall.
+  const metres = written >= 80 && /^\d+$/.test(text) ? written / 100 : written;
+  const [least, most] = RIDER_HEIGHTS_M;
+  return metres >= least && metres <= most ? Math.round(metres * 100) : undefined;
+}
+
+// `height` is how tall the ride stands, and a building's `min_height` is where its walls begin.
+function riderHeights(tags) {
+  const loose = isBuilding(tags) ? {} : tags;
+  return {
+    heightMinCm: heightCm(tags.minimum_height_requirement ?? loose.min_height),
+    heightMaxCm: heightCm(tags.maximum_height_requirement ?? loose.max_height),
+  };
+}
+
+// On a ride, `wheelchair=yes` does not say whether the guest must transfer.
+function wheelchairOf(tags, { type, category }) {
+  if (tags.wheelchair === 'no') return 'walk';
+  const isRidden = type === 'ride' && category !== 'animal';
+  return tags.wheelchair === 'yes' && !isRidden ? 'stay' : undefined;
+}
+
+function nameOf(tags, { type, category }) {
+  if (tags.name) return tags.name;
+  if (tags.entrance === 'main') return 'Main entrance';
+  // An unnamed `entrance=yes` is any door of any building.
+  return type === 'service' && category !== 'entrance' ? CATEGORIES[category].label : undefined;
+}
+
+function candidatesIn(features) {
+  return features.flatMap((feature) => {
+    const { tags, shape } = feature;
+    const kind = !isPrivate(tags) && !isLand(feature) && kindOfPlace(tags);
+    const name = kind && nameOf(tags, kind);
+    if (!name) return [];
+    const key = `${kind.type} ${nameKey(name) || name}`;
+    return [{ ...kind, name, key, tags, shape, xy: anchorOf(feature) }];
+  });
+}
+
+/** Gathers the features that are one place: a ride's station, building and every piece of track. */
+function grouped(candidates) {
+  const near = indexByBox(candidates, ({ xy }) => boxOf([xy]));
+  const groups = new Map();
+  for (const candidate of candidates) {
+    const { key, type, xy } = candidate;
+    const isTwin = (other) => other.group && other.key === key;
+    candidate.group =
+      type === 'ride' ? key : (near(boxOf([xy], SAME_PLACE_M)).find(isTwin)?.group ?? candidate);
+    if (!groups.has(candidate.group)) groups.set(candidate.group, []);
+    groups.get(candidate.group).push(candidate);
+  }
+  return [...groups.values()];
+}
+
+/** A mapper's point marks a place best, and a piece of track worst. Among equals, the middle one. */
+function pinOf(group) {
+  const shape = ['point', 'area', 'line'].find((one) => group.some((item) => item.shape === one));
+  const equals = group.filter((item) => item.shape === shape);
+  const mean = (axis) => equals.reduce((sum, { xy }) => sum + xy[axis], 0) / equals.length;
+  const middle = [mean(0), mean(1)];
+  return greatest(equals, ({ xy }) => -flatDistance(xy, middle));
+}
+
+export function findPlaces(features, plane) {
+  return grouped(candidatesIn(features)).map((group) => {
+    const { name, type, xy } = pinOf(group);
+    const category = group.find((item) => item.category)?.category ?? '';
+    const tags = Object.fromEntries(group.flatMap((item) => Object.entries(item.tags)));
+    const wheelchair = wheelchairOf(tags, { type, category });
+    const [lng, lat] = roundPosition(plane.toLngLat(xy));
+    const known = Object.entries({
+      description: tags.description,
+      ...(type === 'ride' && riderHeights(tags)),
+      access: wheelchair && { wheelchair, sensory: [], companion: null },
+    }).filter(([, value]) => value !== undefined);
+    return { type, category, name, lat, lng, ...Object.fromEntries(known) };
+  });
+}
