@@ -1,4 +1,4 @@
-import { createPrivateKey, createPublicKey, generateKeyPairSync } from 'node:crypto';
+import { createPrivateKey, createPublicKey, generateKeyPairSync, randomBytes } from 'node:crypto';
 
 const PRIVATE_DER = { format: 'der', type: 'pkcs8' };
 
@@ -27,3 +27,10 @@ export function parsePaymentKey(pem) {
   if (key.asymmetricKeyDetails.namedCurve !== 'prime256v1') throw new Error('needs a P-256 key');
   return key;
 }
+
+/** The secrets that a server makes for itself, by the names of their settings. */
+export const generateServerSecrets = () => ({
+  JWT_SECRET: randomBytes(32).toString('base64url'),
+  OPERATOR_KEY: randomBytes(24).toString('base64url'),
+  TICKET_KEYS: generateTicketKey(1),
+});

@@ -2,12 +2,12 @@ import { addDays } from '../../core/dates.js';
 import { readPayload } from '../../core/ticketCodes.js';
 import { now } from '../lib/clock.js';
 import { digestOf } from '../lib/digest.js';
+import { PACK_VERSION } from '../lib/offlineCheck.js';
 import { runtime, today } from '../lib/runtime.js';
 import { GateIncident } from '../models/GateIncident.js';
 import { Ticket } from '../models/Ticket.js';
 import { scanTicket } from './gate.js';
 
-const PACK_VERSION = 1;
 const PACK_DAYS = 7;
 const SCANS_AT_ONCE = 20;
 
