@@ -28,9 +28,14 @@ import {
   turn,
 } from './svg.js';
 
-export const horse = (coat, mane) => [
+const GAITS = {
+  gallop: 'M-40 10L-54 44L-80 60M-28 14L-30 48L-46 72M34 10L66 26L56 54M24 14L40 44L30 70',
+  stand: 'M-46 10L-50 60M-28 14L-28 60M40 10L42 60M22 14L22 60',
+};
+
+export const horse = (coat, mane, gait = 'gallop') => [
   line('M-56-14Q-92-20-88 30', mane, 15),
-  line('M-40 10L-54 44L-80 60M-28 14L-30 48L-46 72M34 10L66 26L56 54M24 14L40 44L30 70', coat, 13),
+  line(GAITS[gait], coat, 13),
   oval(-4, 0, 60, 31, coat),
   line('M46-80Q16-62 14-24', mane, 18),
   shape('M14-14Q24-62 48-78L52-96L64-78L96-44Q92-28 76-34L60-44Q60-10 50 10Z', coat),

@@ -18,6 +18,7 @@ import {
   WOOD,
 } from './colours.js';
 import { fern } from './nature.js';
+import { heart } from './props.js';
 import {
   around,
   at,
@@ -151,7 +152,7 @@ export const drumstick = () => [
 
 export const teapot = (colour) => [
   ring(-104, -96, 44, colour, 18),
-  shape('M80-40Q150-50 150-130L176-156H132Q120-104 84-108Z', colour),
+  shape('M76-30Q156-44 158-122Q160-146 178-158H138Q122-150 118-122Q112-102 84-108Z', colour),
   dot(0, -190, 15, GOLD),
   inside(
     'M-64 0C-150-70-100-180 0-180S150-70 64 0Z',
@@ -162,10 +163,11 @@ export const teapot = (colour) => [
 ];
 
 export const scone = () => [
-  rect(-56, -32, 112, 32, TAN, 12),
-  rect(-60, -48, 120, 18, RED, 9),
-  rect(-54, -68, 108, 22, WHITE, 11),
-  shape('M-56-66C-60-118 60-118 56-66Z', BRASS),
+  shape('M-56-48H56Q64-20 54 0H-54Q-64-20-56-48Z', light(TAN, 0.25)),
+  beads('M-36-14L-12-28L14-12L40-26', BARK, 7, 27),
+  shape('M-58-52H58V-42q-14 12-24 0q-12 22-24 0q-18 14-34 0q-16 16-34-2Z', RED),
+  at(0, -52, 0.66, whip(WHITE)),
+  at(4, -130, 0.34, heart(RED), shape('M-26-40L0-28L26-40L8-52L0-70L-8-52Z', GREEN)),
 ];
 
 export const crab = () => [

@@ -1,4 +1,4 @@
-import { CREAM, dark, GLOW, INK, light } from './colours.js';
+import { BLUE, dark, GLOW, INK, light } from './colours.js';
 import { legs, rider, riders } from './figures.js';
 import { at, both, dot, inside, line, rect, shape, times, turn } from './svg.js';
 
@@ -68,7 +68,7 @@ export const hangingSeat = (colour, who) => [
   rect(-31, 4, 62, 16, colour, 6),
   line('M0 16V40', INK, 8),
   rect(-21, 34, 42, 62, INK, 12),
-  at(0, 88, 0.85, legs(CREAM), rider(who)),
+  at(0, 88, 0.85, legs(BLUE), rider(who)),
   line('M-10 64V88H10V64', colour, 6),
 ];
 
@@ -81,7 +81,7 @@ export const train = (path, { from, cars, scale = 1 }, draw) =>
 /** A close view of a coaster's front car, coming straight at the viewer. */
 export const headOn = (paint, rail, who, emblem) => [
   times(4, (i) => line(`M${-110 - i * 24} ${-40 + i * 36}H${110 + i * 24}`, dark(rail, 0.35), 14)),
-  both(line('M90-70L200 90', rail, 24)),
+  both(line('M90-70L214 110', rail, 24)),
   at(0, -290, 1.7, riders(2, 62, who + 2)),
   rect(-122, -290, 244, 130, dark(paint, 0.35), 30),
   at(0, -176, 2.4, riders(2, 62, who)),

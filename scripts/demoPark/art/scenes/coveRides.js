@@ -65,7 +65,8 @@ const pirate = (who, coat) => [
 
 export default {
   'krakens-wake': dusk(
-    columns(DIVE, dark(TEAL, 0.5), 250),
+    rect(-400, -60, 800, 140, '#2a8794'),
+    columns(DIVE, dark(TEAL, 0.5), 290),
     rails(DIVE, TEAL),
     at(-220, 40, 0.95, tentacle(PLUM)),
     at(230, 50, 0.85, flip(tentacle(PLUM))),

@@ -46,7 +46,7 @@ import {
 } from '../food.js';
 import { clockwork, cove, farm, harbour, peak, woods } from '../lands.js';
 import { flame, toadstool } from '../nature.js';
-import { awning, cog, flag, heart, table } from '../props.js';
+import { awning, bunting, cog, flag, heart, table } from '../props.js';
 import {
   around,
   at,
@@ -167,7 +167,7 @@ export default {
     ),
   ),
   'crooked-anchor': cove.dusk(
-    tilt(-30, -60, 12, at(0, 0, 1.15, anchor)),
+    tilt(-20, -110, 12, anchor),
     table(BARK, WOOD),
     at(-100, 34, 1.1, pie()),
     at(140, 30, 1.05, tankard(STONE)),
@@ -193,7 +193,7 @@ export default {
     at(0, 20, 1.6, burger()),
   ),
   'base-camp-bar': peak.day(
-    shape('M-400-480H400V-400Q200-440 0-380Q-200-440-400-400Z', TEAL),
+    bunting(-410),
     table(TEAL, dark(TEAL, 0.12)),
     at(-130, 10, 1.5, tumbler(PINK)),
     at(90, -6, 1.45, tankard(GOLD)),
@@ -250,7 +250,7 @@ export default {
     at(206, 50, 0.95, toadstool()),
   ),
   'farmhouse-table': farm.dusk(
-    at(0, -30, 0.95, barn(dot(0, -290, 34, CREAM))),
+    at(0, -30, 0.95, barn(both(rect(96, -240, 54, 64, GLOW, 6)))),
     table(WHITE, light(RED, 0.25)),
     at(-40, 20, 1.5, pie(), steam(-140)),
     at(

@@ -64,8 +64,8 @@ export default {
   ),
   'clover-paddock': dusk(
     shadow(260, 24),
-    at(-50, -140, 2.1, horse(WOOD, BARK)),
-    at(170, 50, 1.2, flip(lamb())),
+    at(-50, -126, 2.2, horse(WOOD, BARK, 'stand'), oval(-20, -8, 22, 15, CREAM)),
+    at(176, 56, 1.1, flip(lamb())),
     at(-220, 56, 0.6, hen()),
   ),
 };

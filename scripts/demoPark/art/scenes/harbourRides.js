@@ -67,7 +67,13 @@ const swan = [
 ];
 
 const fountain = (x, height, colour) =>
-  shape(`M${x} 0Q${x - 44} ${-height} ${x} ${-height}Q${x + 44} ${-height} ${x} 0Z`, colour);
+  at(
+    x,
+    0,
+    height / 100,
+    line('M0 0V-100', colour, 5),
+    both(line('M0 0Q0-100 14-90Q22-84 22-66M0 0Q8-66 22-54Q28-48 28-34', colour, 3.5)),
+  );
 
 const tuba = [
   line('M-12-50C-20-16 26-16 22-56V-84', GOLD, 9),
@@ -108,13 +114,8 @@ export default {
     firework(-130, -320, 130, PINK),
     firework(120, -340, 110, GOLD),
     firework(220, -200, 62, AQUA),
-    fountain(0, 210, WHITE),
-    both(
-      fountain(76, 140, AQUA),
-      fountain(145, 170, PINK),
-      fountain(210, 120, GOLD),
-      fountain(275, 90, AQUA),
-    ),
+    fountain(0, 200, WHITE),
+    both(fountain(116, 160, AQUA), fountain(214, 120, PINK)),
     surf(-14, NAVY),
   ),
   bandstand: day(

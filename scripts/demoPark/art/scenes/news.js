@@ -6,6 +6,7 @@ import {
   BLUE,
   BRASS,
   CREAM,
+  dark,
   GLOW,
   GOLD,
   GREEN,
@@ -15,7 +16,6 @@ import {
   PINK,
   PLUM,
   RED,
-  TAN,
   TEAL,
   WHITE,
   WOOD,
@@ -23,9 +23,23 @@ import {
 import { rider, riders } from '../figures.js';
 import { mug, plate, scone, teapot, whip } from '../food.js';
 import { clockwork, cove, farm, harbour, peak, woods } from '../lands.js';
-import { firework, flower, sparkle, surf } from '../nature.js';
-import { awning, balloon, bunting, camera, hayBale, heart, snapshot } from '../props.js';
-import { at, beads, both, dashed, flip, glow, line, mix, oval, rect, shape, tilt } from '../svg.js';
+import { fern, firework, flower, sparkle, surf } from '../nature.js';
+import { balloon, bunting, camera, cog, hayBale, heart, snapshot } from '../props.js';
+import {
+  at,
+  beads,
+  both,
+  dashed,
+  flip,
+  glow,
+  line,
+  mix,
+  oval,
+  rect,
+  shape,
+  tilt,
+  times,
+} from '../svg.js';
 import { bigWheel, galleon } from '../vehicles.js';
 
 const pumpkin = [
@@ -53,6 +67,12 @@ const paperLantern = (x, y, colour) =>
     line('M-18-50H18M-18 50H18M0 50v26', BARK, 9),
   );
 
+const counter = (colour) => [
+  rect(-400, -150, 800, 230, colour),
+  times(5, (i) => rect(i * 156 - 376, -110, 128, 160, dark(colour, 0.15), 10)),
+  rect(-400, -176, 800, 34, CREAM),
+];
+
 export default {
   'news-winter-lanterns': woods.night(
     shape('M-400-20Q0-70 400-20V80H-400Z', '#bcd6ee'),
@@ -64,9 +84,9 @@ export default {
   ),
   'news-spring-lambs': farm.day(
     bunting(-410, [PINK, CREAM, GOLD]),
-    shape('M-400 0Q0-300 400 0V80H-400Z', '#86c455'),
-    at(-110, -130, 1.8, lamb()),
-    at(150, -126, 1.2, flip(lamb())),
+    shape('M-400-70Q0-230 400-70V80H-400Z', '#86c455'),
+    at(-120, -120, 1.8, lamb()),
+    at(170, -110, 1.1, flip(lamb())),
     flower(-220, -30, PINK),
     flower(10, -60, WHITE),
     flower(210, -20, GOLD, ORANGE),
@@ -79,24 +99,24 @@ export default {
     surf(-20, NAVY),
   ),
   'news-pumpkin-trail': woods.dusk(
-    oval(0, -20, 330, 170, '#232c52'),
+    shape('M-400-110Q0-270 400-110V80H-400Z', '#2f5560'),
+    both(at(150, 0, 0.9, fern(TEAL))),
     glow(0, -280, 260, ORANGE),
     at(-190, -200, 0.62, pumpkin),
     at(190, -200, 0.7, pumpkin),
-    at(0, -280, 1.25, pumpkin),
+    at(0, -260, 1.25, pumpkin),
   ),
   'news-cocoa-offer': clockwork.night(
-    rect(-400, -150, 800, 230, WOOD),
-    rect(-400, -160, 800, 26, TAN),
     glow(0, -300, 250),
-    both(at(96, -158, 1.1, at(0, -130, 0.9, whip(CREAM)))),
-    at(96, -158, 1.1, mug(TEAL, sparkle(0, -68, 40, WHITE))),
-    at(-96, -158, 1.1, flip(mug(RED, at(0, -66, 0.7, heart(WHITE))))),
+    counter(WOOD),
+    both(at(250, -222, 0.6, cog(BRASS))),
+    both(at(96, -174, 1.1, at(0, -130, 0.9, whip(CREAM)))),
+    at(96, -174, 1.1, mug(TEAL, sparkle(0, -68, 40, WHITE))),
+    at(-96, -174, 1.1, flip(mug(RED, at(0, -66, 0.7, heart(WHITE))))),
   ),
   'news-cream-tea': harbour.day(
     bunting(-420),
-    rect(-400, -150, 800, 230, TEAL),
-    awning(450, -130, TEAL, 15),
+    counter(TEAL),
     at(-100, -170, 1.05, teapot(RED)),
     at(170, -172, 1, plate(100), at(0, -4, 1.2, scone())),
   ),
@@ -104,7 +124,7 @@ export default {
     tilt(-180, -310, -14, snapshot(at(0, 50, 1.7, rider(1)))),
     tilt(180, -310, 12, snapshot(at(0, 44, 1.2, riders(2, 54, 3)))),
     at(0, -170, 0.95, camera()),
-    sparkle(106, -330, 50, WHITE),
+    sparkle(0, -424, 34, WHITE),
   ),
   'news-little-ones': farm.dusk(
     [

@@ -21,7 +21,7 @@ import {
   WHITE,
   WOOD,
 } from '../colours.js';
-import { cutlass, riders, robot, tricorn } from '../figures.js';
+import { riders, robot, tricorn } from '../figures.js';
 import { lollipop, sweetJar } from '../food.js';
 import { clockwork, cove, farm, harbour, peak, woods } from '../lands.js';
 import { crystals, flame, sparkle } from '../nature.js';
@@ -145,7 +145,6 @@ export default {
   ),
   'loot-and-plunder': cove.day(
     shadow(250, 26),
-    both(tilt(110, -170, 30, at(0, 0, 1.25, cutlass()))),
     at(0, 20, 1.15, chest),
     at(0, -310, 1.2, tricorn()),
     at(-226, 44, 1.2, coins(5)),

@@ -16,7 +16,7 @@ import {
 } from '../colours.js';
 import { person, rider, riders } from '../figures.js';
 import { woods } from '../lands.js';
-import { sparkle, surf, toadstoolCap } from '../nature.js';
+import { sparkle, surf, toadstoolCap, waves } from '../nature.js';
 import { bunting, lantern } from '../props.js';
 import {
   at,
@@ -40,7 +40,7 @@ const { day, dusk, night } = woods;
 const WYRM = 'M-420-60C-300-60-260-270-110-270C30-270 100-110 220-110C310-110 350-200 420-200';
 
 const fireflies = times(14, (i) => {
-  const [x, y] = [((i * 173) % 520) - 260, -430 + ((i * 97) % 270)];
+  const [x, y] = [i * 42 - 280, -440 + ((i * i * 67) % 250)];
   return [glow(x, y, 17), dot(x, y, 5, GLOW)];
 });
 
@@ -63,8 +63,9 @@ export default {
   'timber-wyrm-2': dusk(turn(6, headOn(WOOD, TAN, 2, at(-20, 14, 0.72, dragonHead(LIME))))),
   'lantern-path': night(
     fireflies,
-    at(170, -70, 1.05, fox()),
-    rect(-400, -50, 800, 130, '#1a4466'),
+    oval(240, -20, 190, 64, dark(GREEN, 0.35)),
+    at(170, -66, 1.05, fox()),
+    waves(-40, '#1a4466', 40),
     line('M-190-90Q-220-350-60-350V-320', TAN, 9),
     at(-60, -266, 2.2, lantern(BARK)),
     at(-70, -84, 1.5, riders(2, 56, 0, 'down')),
