@@ -7,12 +7,18 @@ export const UNITS_PER_M = 10;
 export const STEPS = 1;
 /** A queue line or a road: walked only where nothing else leads. */
 export const LAST_RESORT = 2;
+/** A footpath by a car park, which is outside the gates even when it is inside the outline. */
+export const BY_CAR_PARK = 4;
 
 // So high that no detour within a park is worse than a few metres of queue line.
 const LAST_RESORT_WEIGHT = 1000;
+const BY_CAR_PARK_WEIGHT = 4;
 
 /** What a metre along an edge costs. */
-export const weightOf = (flags) => (flags & LAST_RESORT ? LAST_RESORT_WEIGHT : 1);
+export function weightOf(flags) {
+  if (flags & LAST_RESORT) return LAST_RESORT_WEIGHT;
+  return flags & BY_CAR_PARK ? BY_CAR_PARK_WEIGHT : 1;
+}
 
 /** Unpacks a stored graph into `nodes` as `[x, y]` in metres and `edges` as `{a, b, flags}`. */
 export function unpackGraph({ nodes, edges }) {

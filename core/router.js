@@ -112,10 +112,11 @@ function describeWalk({ nodes, edgesAt, plane }, { start, previous }, end, lastN
   for (let node = lastNode; node !== NONE; node = previous[node]) walked.push(node);
   walked.reverse();
   const line = [start.from, start.xy, ...walked.map((node) => nodes[node]), end.xy, end.from];
-  const isLast = (index) => index === line.length - 1;
   const corners = line.filter(
-    (xy, index) => index === 0 || isLast(index) || flatDistance(line[index - 1], xy) > SAME_SPOT_M,
+    (xy, index) => index === 0 || flatDistance(line[index - 1], xy) > SAME_SPOT_M,
   );
+  // A line needs two positions, even when the walk has no length.
+  if (corners.length === 1) corners.push(end.from);
   const edgeInto = (node) =>
     edgesAt[node].find(({ a, b }) => a === previous[node] || b === previous[node]);
   const edges = [start.edge, ...walked.slice(1).map(edgeInto), end.edge];

@@ -10,10 +10,11 @@ import {
   positionsOf,
   segmentsOf,
 } from './shapes.js';
-import { isBuilding, isEntrance, isPlaza, pathKind } from './tags.js';
+import { isBuilding, isEntrance, isPlaza, levelOf, pathKind } from './tags.js';
 
 // Outlines are drawn along fences and walls, and what stands on that line belongs to the park.
 const EDGE_MARGIN_M = 2;
+const TOUCHING_M = 0.25;
 const GATE_MARGIN_M = 10;
 const GATE_APPROACH_M = 30;
 
@@ -53,6 +54,23 @@ function clipperTo(polygons) {
 const isGate = ({ shape, tags }) => shape === 'point' && isEntrance(tags);
 const isWalked = ({ shape, tags }) => (shape === 'area' ? isPlaza(tags) : pathKind(tags));
 
+/** Clips paths and plazas: generously if they serve the park, and to nothing if they only pass by. */
+function walkClipper(outline, withEdge, gates) {
+  const around = (metres) => gates.map((xy) => rectangle(boxOf([xy], metres)));
+  const clipWide = clipperTo(union([...withEdge, ...around(GATE_APPROACH_M)]));
+  const clipTight = clipperTo(union([...grown(outline, TOUCHING_M), ...around(EDGE_MARGIN_M)]));
+  const park = indexArea(withEdge);
+  // A bridge may join two halves of a park across a public road.
+  const spansGap = (tags, line) => levelOf(tags) !== 0 && [line[0], line.at(-1)].every(park.holds);
+
+  return (feature) =>
+    feature.parts.flatMap((part) => {
+      if (feature.shape === 'line' && spansGap(feature.tags, part)) return [part];
+      const pieces = clipWide({ ...feature, parts: [part] });
+      return pieces.filter((piece) => clipTight({ ...feature, parts: [piece] }).length > 0);
+    });
+}
+
 /** What lies in the park, in metres from its origin. Paths may run on a little outside its gates. */
 export function clipToPark(features, { origin, outline }) {
   const { toXY } = localPlane(origin);
@@ -63,8 +81,7 @@ export function clipToPark(features, { origin, outline }) {
   const withEdge = grown(outline, EDGE_MARGIN_M);
   const clipGate = clipperTo(grown(outline, GATE_MARGIN_M));
   const gates = flat.filter(isGate).flatMap(clipGate);
-  const approaches = gates.map((xy) => rectangle(boxOf([xy], GATE_APPROACH_M)));
-  const clipWalk = clipperTo(union([...withEdge, ...approaches]));
+  const clipWalk = walkClipper(outline, withEdge, gates);
   const clipArea = clipperTo(outline);
   const clipOther = clipperTo(withEdge);
 

@@ -1,10 +1,51 @@
 // Turns OSM XML and Overpass JSON into GeoJSON features.
 import osm2geojson from 'osm2geojson-lite';
 import { SaxesParser } from 'saxes';
+import * as z from 'zod';
 
 import { MapRefusal, MAX_POINTS } from './limits.js';
 
 const ELEMENTS = new Set(['node', 'way', 'relation']);
+
+const osmId = z.union([z.number(), z.string()]);
+const position = z.object({ lat: z.number(), lon: z.number() });
+// Overpass writes null for a position outside the box that was asked for.
+const positions = z.array(position.nullable()).optional();
+const member = z.object({
+  type: z.string(),
+  ref: osmId,
+  role: z.string().optional(),
+  geometry: positions,
+});
+const replySchema = z.object({
+  remark: z.string().default(''),
+  elements: z.array(
+    position.partial().extend({
+      type: z.string(),
+      id: osmId,
+      tags: z.record(z.string(), z.unknown()).optional(),
+      center: position.optional(),
+      nodes: z.array(osmId).optional(),
+      geometry: positions,
+      members: z.array(member).optional(),
+    }),
+  ),
+});
+
+function checkedReply(reply) {
+  const { data, error } = replySchema.safeParse(reply);
+  if (error) {
+    const [{ path, message }] = error.issues;
+    const { type, id } = reply.elements[path[1]] ?? {};
+    const isKnown = ELEMENTS.has(type) && osmId.safeParse(id).success;
+    const where = isKnown ? `${path.slice(2).join('.')} of ${type} ${id}` : path.join('.');
+    throw new MapRefusal(`Cannot read ${where}. ${message}.`);
+  }
+  if (/error/i.test(data.remark)) {
+    throw new MapRefusal(`Overpass cut this reply short (${data.remark.trim()}). Fetch it again.`);
+  }
+  return data;
+}
 
 const located = ({ lat, lon }) =>
   lat === undefined ? {} : { lat: Number.parseFloat(lat), lon: Number.parseFloat(lon) };
@@ -49,7 +90,6 @@ export function parseOsmXml(text) {
   return osm;
 }
 
-const listOf = (value) => (Array.isArray(value) ? value : []);
 const positionOf = ({ lon, lat }) => [lon, lat];
 
 /** An extract leaves out the nodes beyond its edge, which breaks a way into runs. */
@@ -63,38 +103,30 @@ function runsOf(points) {
 }
 
 /** The features of an Overpass reply. A closed way stays a line: its tags say if it is an area. */
-export function osmFeatures({ elements, remark }) {
-  if (/error/i.test(remark ?? '')) {
-    throw new MapRefusal(
-      `Overpass cut this reply short (${String(remark).trim()}). Fetch it again.`,
-    );
-  }
+export function osmFeatures(reply) {
   const byType = { node: new Map(), way: new Map(), relation: new Map() };
-  for (const element of elements) {
-    if (!ELEMENTS.has(element?.type)) continue;
+  for (const element of checkedReply(reply).elements) {
+    if (!ELEMENTS.has(element.type)) continue;
     const [all, id] = [byType[element.type], String(element.id)];
     // A reply may list an element twice, once without its tags.
     all.set(id, all.has(id) ? { ...all.get(id), ...element } : element);
   }
-  const pointsOf = (way) =>
-    way?.geometry
-      ? listOf(way.geometry)
-      : listOf(way?.nodes).map((id) => byType.node.get(String(id)));
+  const nodeById = (id) => byType.node.get(String(id));
+  const pointsOf = (way) => way?.geometry ?? (way?.nodes ?? []).map(nodeById);
 
   let memberPoints = 0;
   // The library joins a relation's ways into rings. Given a whole file, it takes quadratic time.
   function relationGeometry(relation) {
-    const members = listOf(relation.members)
-      .filter((member) => member?.type === 'way')
-      .map((member, index) => ({
-        type: 'way',
-        ref: index,
-        role: member.role || 'outer',
-        geometry: pointsOf(member.geometry ? member : byType.way.get(String(member.ref))),
-      }))
+    const members = (relation.members ?? [])
+      .filter(({ type }) => type === 'way')
+      .map(({ ref, role, geometry }, index) => {
+        const points = geometry ?? pointsOf(byType.way.get(String(ref)));
+        // A small file could list one long way many times.
+        memberPoints += points.length;
+        if (memberPoints > MAX_POINTS) throw MapRefusal.tooManyPoints();
+        return { type: 'way', ref: index, role: role || 'outer', geometry: points };
+      })
       .filter(({ geometry }) => geometry.length > 1 && geometry.every(Boolean));
-    memberPoints += members.reduce((sum, { geometry }) => sum + geometry.length, 0);
-    if (memberPoints > MAX_POINTS) throw MapRefusal.tooManyPoints();
     const alone = { elements: [{ type: 'relation', id: 1, members }] };
     const { features } = osm2geojson(alone, { completeFeature: true });
     return features.find(({ geometry }) => geometry.type.endsWith('Polygon'))?.geometry;
@@ -114,5 +146,5 @@ export function osmFeatures({ elements, remark }) {
   return Object.values(byType)
     .flatMap((all) => [...all.values()])
     .filter((element) => element.tags)
-    .map((element) => ({ properties: element.tags, geometry: geometryOf(element) }));
+    .map((element) => ({ osmId: `${element.type} ${element.id}`, properties: element.tags, geometry: geometryOf(element) }));
 }

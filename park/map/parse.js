@@ -95,7 +95,8 @@ export function parseMap(file, bytes) {
   function readFeature(feature, index) {
     const tags = tagsOf(feature?.properties);
     const refuse = (fault) => {
-      throw new MapRefusal(`Feature ${index + 1}${tags.name ? ` (${tags.name})` : ''} ${fault}`);
+      const which = typeof feature.osmId === 'string' ? feature.osmId : `Feature ${index + 1}`;
+      throw new MapRefusal(`${which}${tags.name ? ` (${tags.name})` : ''} ${fault}`);
     };
     function checked(value, depth) {
       if (depth > 0) {
@@ -111,7 +112,7 @@ export function parseMap(file, bytes) {
     const { geometry } = feature ?? {};
     const pieces = Array.isArray(geometry?.geometries) ? geometry.geometries : [geometry];
     return pieces.filter(Boolean).map(({ type, coordinates }) => {
-      const single = String(type).replace(/^Multi/, '');
+      const single = typeof type === 'string' && type.replace(/^Multi/, '');
       if (!GEOMETRIES.has(single)) refuse('has a type of geometry that GeoJSON does not define.');
       const { shape, depth } = GEOMETRIES.get(single);
       const isSingle = single === type && coordinates?.length !== 0;

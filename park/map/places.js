@@ -1,9 +1,10 @@
 // Takes a park's places from its map's tags.
 import { flatDistance, roundPosition } from '../../core/geo.js';
 import { CATEGORIES } from '../../core/placeCategories.js';
+import { MAX_OFF_PATH_M } from '../../core/router.js';
 import { isLand } from './lands.js';
-import { anchorOf, boxOf, greatest, indexByBox } from './shapes.js';
-import { isBuilding, isPrivate, kindsBy, metresOf, nameKey } from './tags.js';
+import { anchorOf, boxOf, greatest, indexByBox, indexLines, positionsOf } from './shapes.js';
+import { isBuilding, isPrivate, kindsBy, metresOf, nameKey, pathKind } from './tags.js';
 
 const categoryOf = kindsBy({
   coaster: ['attraction=roller_coaster|alpine_coaster', 'roller_coaster=track|station'],
@@ -96,7 +97,7 @@ function candidatesIn(features) {
     const name = kind && nameOf(tags, kind);
     if (!name) return [];
     const key = `${kind.type} ${nameKey(name) || name}`;
-    return [{ ...kind, name, key, tags, shape, xy: anchorOf(feature) }];
+    return [{ ...kind, name, key, tags, shape, parts: feature.parts, xy: anchorOf(feature) }];
   });
 }
 
@@ -115,18 +116,29 @@ function grouped(candidates) {
   return [...groups.values()];
 }
 
+/** Most of a track is out of reach, so its pin goes where it comes closest to a path. */
+function besidePath(tracks, paths) {
+  const nearness = (xy) => -(paths.nearest(xy, MAX_OFF_PATH_M)?.gap ?? Infinity);
+  return { ...tracks[0], xy: greatest(tracks.flatMap(positionsOf), nearness) ?? tracks[0].xy };
+}
+
 /** A mapper's point marks a place best, and a piece of track worst. Among equals, the middle one. */
-function pinOf(group) {
+function pinOf(group, paths) {
   const shape = ['point', 'area', 'line'].find((one) => group.some((item) => item.shape === one));
   const equals = group.filter((item) => item.shape === shape);
+  if (shape === 'line') return besidePath(equals, paths);
   const mean = (axis) => equals.reduce((sum, { xy }) => sum + xy[axis], 0) / equals.length;
   const middle = [mean(0), mean(1)];
   return greatest(equals, ({ xy }) => -flatDistance(xy, middle));
 }
 
+const isOpenPath = ({ shape, tags }) =>
+  shape === 'line' && pathKind(tags) === 'footway' && !isPrivate(tags);
+
 export function findPlaces(features, plane) {
+  const paths = indexLines(features.filter(isOpenPath).flatMap(({ parts }) => parts));
   return grouped(candidatesIn(features)).map((group) => {
-    const { name, type, xy } = pinOf(group);
+    const { name, type, xy } = pinOf(group, paths);
     const category = group.find((item) => item.category)?.category ?? '';
     const tags = Object.fromEntries(group.flatMap((item) => Object.entries(item.tags)));
     const wheelchair = wheelchairOf(tags, { type, category });

@@ -4,7 +4,7 @@ import { between, flatDistance } from '../../../core/geo.js';
 import { MapRefusal, MAX_PATH_NODES } from '../limits.js';
 
 /** A link that guests may not use. It stays until the end, so that no repair goes around it. */
-export const CLOSED = 4;
+export const CLOSED = 128;
 // A cut this close to a node uses that node.
 const SAME_NODE_M = 0.3;
 

@@ -1,9 +1,12 @@
 // Decides which lines guests may walk, and lays them into the network.
-import { LAST_RESORT, STEPS } from '../../../core/pathGraph.js';
+import { between } from '../../../core/geo.js';
+import { BY_CAR_PARK, LAST_RESORT, STEPS } from '../../../core/pathGraph.js';
 import { union } from '../overlay.js';
 import { anchorOf, indexArea, segmentsOf } from '../shapes.js';
 import { isPrivate, isQueueLine, levelOf, pathKind, tagged, welcomesGuests } from '../tags.js';
 import { CLOSED } from './network.js';
+
+const BESIDE_CAR_PARK_M = 10;
 
 const isBackRoad = tagged('highway=service|track');
 const stopsWheelchairs = tagged('wheelchair=no', 'barrier=stile|kissing_gate');
@@ -64,12 +67,15 @@ export function layWays(network, features) {
   }
 
   const gates = gatesIn(features);
+  const gateAt = ({ xy }) => gates.get(keyOf(xy)) ?? 0;
+  const settingOf = (xy) =>
+    carParks.holds(xy) || carParks.nearest(xy, BESIDE_CAR_PARK_M) ? BY_CAR_PARK : 0;
   for (const way of ways) {
     const corners = way.line.map((xy) => nodeAt(xy, way));
     way.ends = [corners[0], corners.at(-1)];
     way.segments = segmentsOf(corners).map(([a, b]) => {
       const segment = network.addSegment(a, b, way);
-      network.link(a, b, (gates.get(keyOf(a.xy)) ?? 0) | (gates.get(keyOf(b.xy)) ?? 0));
+      network.link(a, b, gateAt(a) | gateAt(b) | settingOf(between(a.xy, b.xy, 0.5)));
       return segment;
     });
   }
