@@ -44,5 +44,8 @@ test('an outline holds what is in any of its parts, but not in its holes', () =>
   const outline = [[square(0, 100), square(40, 60)], [square(200, 300)]];
   const held = [10, 50, 150, 250].map((spot) => isInside(outline, at(spot, spot)));
   assert.deepEqual(held, [true, false, false, true]);
-  assert.deepEqual([19, 21].map((marginM) => isInside(outline, at(-20, 50), marginM)), [false, true]);
+  assert.deepEqual(
+    [19, 21].map((marginM) => isInside(outline, at(-20, 50), marginM)),
+    [false, true],
+  );
 });

@@ -57,32 +57,39 @@ test('on any graph, walks are as long as a plain Dijkstra finds them', () => {
   const nudges = fc.array(fc.nat(300), { minLength: 2 * SIDE ** 2, maxLength: 2 * SIDE ** 2 });
   const kind = fc.constantFrom(0, 0, 0, STEPS, LAST_RESORT, BY_CAR_PARK, null);
   const kinds = fc.array(kind, { minLength: 2 * SIDE ** 2, maxLength: 2 * SIDE ** 2 });
-  const agrees = fc.property(nudges, kinds, fc.nat(), fc.boolean(), (nudge, flags, pick, stepFree) => {
-    const graph = { origin, nodes: [], edges: [] };
-    for (let node = 0; node < SIDE ** 2; node += 1) {
-      const [column, row] = [node % SIDE, Math.floor(node / SIDE)];
-      graph.nodes.push(column * 1000 + nudge[2 * node], row * 1000 + nudge[2 * node + 1]);
-      const [left, below] = flags.slice(2 * node);
-      if (column > 0 && left !== null) graph.edges.push(node - 1, node, left);
-      if (row > 0 && below !== null) graph.edges.push(node - SIDE, node, below);
-    }
-    const paths = unpackGraph(graph);
-    const ends = openNodes(paths);
-    fc.pre(ends.length > 0);
-    const start = ends[pick % ends.length];
-    const expected = plainDijkstra(paths, start, { stepFree });
-    const router = createRouter(graph);
-    const [from, ...points] = [start, ...ends].map((node) => at(...paths.nodes[node]));
-    const distances = router.distancesFrom(from, points, { stepFree });
-    ends.forEach((node, index) => {
-      const { cost, metres } = expected[node];
-      const walk = router.route(from, points[index], { stepFree });
-      for (const found of [walk?.distanceM ?? null, distances[index]]) {
-        if (cost === Infinity) assert.equal(found, null);
-        else assert.ok(found !== null && Math.abs(found - metres) <= 0.51, `${found} ≠ ${metres}`);
+  const agrees = fc.property(
+    nudges,
+    kinds,
+    fc.nat(),
+    fc.boolean(),
+    (nudge, flags, pick, stepFree) => {
+      const graph = { origin, nodes: [], edges: [] };
+      for (let node = 0; node < SIDE ** 2; node += 1) {
+        const [column, row] = [node % SIDE, Math.floor(node / SIDE)];
+        graph.nodes.push(column * 1000 + nudge[2 * node], row * 1000 + nudge[2 * node + 1]);
+        const [left, below] = flags.slice(2 * node);
+        if (column > 0 && left !== null) graph.edges.push(node - 1, node, left);
+        if (row > 0 && below !== null) graph.edges.push(node - SIDE, node, below);
       }
-      assert.ok(!(stepFree && walk?.hasSteps));
-    });
-  });
+      const paths = unpackGraph(graph);
+      const ends = openNodes(paths);
+      fc.pre(ends.length > 0);
+      const start = ends[pick % ends.length];
+      const expected = plainDijkstra(paths, start, { stepFree });
+      const router = createRouter(graph);
+      const [from, ...points] = [start, ...ends].map((node) => at(...paths.nodes[node]));
+      const distances = router.distancesFrom(from, points, { stepFree });
+      ends.forEach((node, index) => {
+        const { cost, metres } = expected[node];
+        const walk = router.route(from, points[index], { stepFree });
+        for (const found of [walk?.distanceM ?? null, distances[index]]) {
+          if (cost === Infinity) assert.equal(found, null);
+          else
+            assert.ok(found !== null && Math.abs(found - metres) <= 0.51, `${found} ≠ ${metres}`);
+        }
+        assert.ok(!(stepFree && walk?.hasSteps));
+      });
+    },
+  );
   fc.assert(agrees, { seed: 5, numRuns: 200 });
 });

@@ -146,5 +146,9 @@ export function osmFeatures(reply) {
   return Object.values(byType)
     .flatMap((all) => [...all.values()])
     .filter((element) => element.tags)
-    .map((element) => ({ osmId: `${element.type} ${element.id}`, properties: element.tags, geometry: geometryOf(element) }));
+    .map((element) => ({
+      osmId: `${element.type} ${element.id}`,
+      properties: element.tags,
+      geometry: geometryOf(element),
+    }));
 }

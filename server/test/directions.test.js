@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
-import { at, footway, geojson, OUTLINE } from '../../park/test/map/support.js';
+import { at, footway, geojson, OUTLINE } from '../../park/test/map/sketch.js';
 import { parkFolder } from '../../park/test/support/parks.js';
 import { startTestServer } from './support/servers.js';
 
@@ -59,7 +59,10 @@ test('the refusal says when only a way with steps exists', async () => {
 });
 
 test('there is no route to an island, or from outside the park', async () => {
-  for (const ends of [{ from: 'gate', to: 'island' }, { from: '48.85,2.35', to: 'gate' }]) {
+  for (const ends of [
+    { from: 'gate', to: 'island' },
+    { from: '48.85,2.35', to: 'gate' },
+  ]) {
     const { body } = await route({ ...ends, stepFree: true }).expect(404);
     assert.deepEqual([body.code, body.stepsOnly], ['noRoute', false]);
   }

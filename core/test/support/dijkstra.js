@@ -12,7 +12,9 @@ export function plainDijkstra({ nodes, edges }, start, { stepFree } = {}) {
   const best = nodes.map((_, node) => ({ cost: node === start ? 0 : Infinity, metres: 0 }));
   const waiting = new Set([start]);
   while (waiting.size > 0) {
-    const node = [...waiting].reduce((one, other) => (best[other].cost < best[one].cost ? other : one));
+    const node = [...waiting].reduce((one, other) =>
+      best[other].cost < best[one].cost ? other : one,
+    );
     waiting.delete(node);
     for (const [next, flags] of ways[node]) {
       const length = flatDistance(nodes[node], nodes[next]);

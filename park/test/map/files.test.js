@@ -6,20 +6,14 @@ import { describe, test } from 'node:test';
 import fc from 'fast-check';
 
 import { ParkError } from '../../problems.js';
+import { area, box, footway, geojson, OUTLINE, plane, point } from './sketch.js';
 import {
-  area,
-  box,
   build,
   buildMap,
   cacheHome,
   drawnAt,
   folderWith,
-  footway,
-  geojson,
-  OUTLINE,
   placesFromMap,
-  plane,
-  point,
   readFeatures,
   readFile,
   readMap,
@@ -47,7 +41,12 @@ describe('the three formats', () => {
     { id: 4, nodes: [9, 10, 999], tags: { highway: 'footway' } },
   ].map((way) => ({ type: 'way', ...way }));
   const members = [2, 3].map((ref) => ({ type: 'way', ref, role: 'outer' }));
-  const lake = { type: 'relation', id: 1, members, tags: { type: 'multipolygon', natural: 'water' } };
+  const lake = {
+    type: 'relation',
+    id: 1,
+    members,
+    tags: { type: 'multipolygon', natural: 'water' },
+  };
 
   const escaped = (text) => text.replaceAll('&', '&amp;').replaceAll('"', '&quot;');
   const toXml = ({ type, id, lat, lon, ...rest }) =>
@@ -59,11 +58,16 @@ describe('the three formats', () => {
       `</${type}>`,
     ].join('\n');
   const geometryOf = (way) =>
-    way.nodes.map((id) => (nodes[id - 1] ? { lat: nodes[id - 1].lat, lon: nodes[id - 1].lon } : null));
+    way.nodes.map((id) =>
+      nodes[id - 1] ? { lat: nodes[id - 1].lat, lon: nodes[id - 1].lon } : null,
+    );
   const inPlace = [
     nodes[8],
     ...[ways[0], ways[3]].map((way) => ({ ...way, geometry: geometryOf(way) })),
-    { ...lake, members: members.map((one) => ({ ...one, geometry: geometryOf(ways[one.ref - 1]) })) },
+    {
+      ...lake,
+      members: members.map((one) => ({ ...one, geometry: geometryOf(ways[one.ref - 1]) })),
+    },
   ];
   const elements = [...nodes, ...ways, lake];
   const files = {
@@ -86,7 +90,10 @@ describe('the three formats', () => {
       const map = await readFile(name, content);
       const places = placesFromMap(map);
       const built = await buildMap(map, places);
-      assert.deepEqual(places.map((place) => place.name), ['Tea & "Cake"']);
+      assert.deepEqual(
+        places.map((place) => place.name),
+        ['Tea & "Cake"'],
+      );
       assert.deepEqual(Object.keys(await drawnAt(built)).sort(), ['ground', 'paths', 'water']);
       assert.deepEqual(built.graph.nodes, [-500, -500, -500, 500]);
       assert.deepEqual(built.warnings, []);
@@ -94,7 +101,8 @@ describe('the three formats', () => {
   }
 
   test("the credit is the park's, or else the data's own", async () => {
-    const creditOf = async (...file) => (await buildMap(await readFile(...file), [])).info.attribution;
+    const creditOf = async (...file) =>
+      (await buildMap(await readFile(...file), [])).info.attribution;
     assert.equal(await creditOf(...files['OSM XML']), '© OpenStreetMap contributors');
     assert.equal(await creditOf(...files['OSM XML'], { attribution: '© Us' }), '© Us');
     const credited = JSON.stringify({ attribution: '© Survey', features: [OUTLINE] });
@@ -109,17 +117,33 @@ describe('refusals', () => {
     'JSON that is cut short': ['map.geojson', geojson([OUTLINE]).slice(0, -9), /not valid JSON/],
     'XML that is cut short': ['map.osm', '<osm>\n<node id="1" lat="1"', /well-formed XML \(at 2:/],
     'a web page': ['map.osm', '<html><body>Busy</body></html>', /begins with <html>/],
-    'XML that defines entities': ['map.osm', '<!DOCTYPE osm [<!ENTITY a "b">]><osm>&a;</osm>', /XML/],
+    'XML that defines entities': [
+      'map.osm',
+      '<!DOCTYPE osm [<!ENTITY a "b">]><osm>&a;</osm>',
+      /XML/,
+    ],
     'JSON that is no map': ['map.json', '[1, 2]', /Expected a GeoJSON/],
     'no features': ['map.geojson', geojson([]), /nothing to draw/],
-    'a timed-out query': ['map.json', '{"elements":[],"remark":"runtime error: timed out"}', /timed out/],
+    'a timed-out query': [
+      'map.json',
+      '{"elements":[],"remark":"runtime error: timed out"}',
+      /timed out/,
+    ],
     'swapped coordinates': ['map.geojson', one('Point', [33.8, -117.9]), /Feature 1 .* swapped/],
     'projected coordinates': ['map.geojson', one('Point', [530000, 180000]), /WGS 84/],
     'words for numbers': ['map.geojson', one('Point', ['a', 'b']), /not two numbers/],
-    'a node with no position': ['map.osm', '<osm><node id="7" lat="x" lon="1"><tag k="a" v="b"/></node></osm>', /lat of node 7/],
+    'a node with no position': [
+      'map.osm',
+      '<osm><node id="7" lat="x" lon="1"><tag k="a" v="b"/></node></osm>',
+      /lat of node 7/,
+    ],
     'too little nesting': ['map.geojson', one('Polygon', [1, 2]), /do not fit/],
     'a whole region': ['map.geojson', geojson([footway('0,0 50000,0')]), /km across/],
-    'too many points': ['map.geojson', one('MultiPoint', Array(1_000_001).fill([0, 0])), /1,000,000 points/],
+    'too many points': [
+      'map.geojson',
+      one('MultiPoint', Array(1_000_001).fill([0, 0])),
+      /1,000,000 points/,
+    ],
   };
   for (const [what, [name, content, pattern]] of Object.entries(broken)) {
     test(what, () => assert.rejects(readFile(name, content), refusal(name, pattern)));

@@ -78,10 +78,13 @@ function reachedShare({ router, places }, from, options) {
 function assertWalksFollowPaths({ dir, router, places }, from) {
   const { features } = JSON.parse(readFileSync(path.join(dir, 'map.geojson')));
   const walkable = features.filter(
-    ({ properties: { highway, access } }) => highway && highway !== 'service' && access !== 'private',
+    ({ properties: { highway, access } }) =>
+      highway && highway !== 'service' && access !== 'private',
   );
   const shapes = (type) =>
-    walkable.filter(({ geometry }) => geometry.type === type).map((one) => one.geometry.coordinates);
+    walkable
+      .filter(({ geometry }) => geometry.type === type)
+      .map((one) => one.geometry.coordinates);
   const [lines, plazas] = [shapes('LineString'), shapes('Polygon')];
   const walks = places.filter((_, index) => index % 5 === 0).map((to) => router.route(from, to));
   const midpoints = new Map();
@@ -95,7 +98,10 @@ function assertWalksFollowPaths({ dir, router, places }, from) {
   assert.ok(midpoints.size > 100);
   for (const point of midpoints.values()) {
     const isOnPath = () => lines.some((line) => progressAlong(line, point).offM <= 1.6);
-    assert.ok(isInside(plazas, point) || isOnPath() || isInside(plazas, point, 1.6), JSON.stringify(point));
+    assert.ok(
+      isInside(plazas, point) || isOnPath() || isInside(plazas, point, 1.6),
+      JSON.stringify(point),
+    );
   }
 }
 
@@ -149,7 +155,10 @@ describePark('Tivoli', realData('parks/tivoli'), ['plazas', 'entrances'], (park)
 describePark('Ueno Zoo', realData('parks/ueno-zoo'), ['lands', 'greenery'], (park) => {
   test('its gardens are lands, and a guest can walk from one to the other', () => {
     const [[panda], [okapi]] = [named(park(), /ジャイアントパンダ/), named(park(), /オカピ/)];
-    assert.deepEqual([panda.area, okapi.area].map((land) => land.at(-3)), ['東', '西']);
+    assert.deepEqual(
+      [panda.area, okapi.area].map((land) => land.at(-3)),
+      ['東', '西'],
+    );
     assert.ok(park().router.route(panda, okapi));
     assert.ok(reachedShare(park(), panda) >= 0.97);
   });

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { area, box, footway, line, plane, point, walksOn } from './support.js';
+import { area, box, footway, line, plane, point } from './sketch.js';
+import { walksOn } from './support.js';
 
 const BRIDGE = { bridge: 'yes', layer: '1' };
 const STEPS = { highway: 'steps' };
@@ -84,7 +85,12 @@ describe('short cuts', () => {
   }
 
   const shut = [{ access: 'private' }, { access: 'no' }, { foot: 'no' }, { highway: 'service' }];
-  const queues = [{ oneway: 'yes' }, { oneway: '-1' }, { footway: 'queue' }, { name: 'Comet Queue' }];
+  const queues = [
+    { oneway: 'yes' },
+    { oneway: '-1' },
+    { footway: 'queue' },
+    { name: 'Comet Queue' },
+  ];
   for (const tags of [...shut, ...queues]) {
     test(`guests go around one tagged ${JSON.stringify(tags)}`, async () => {
       assertAbout(across(await withShortCut(tags)), 600);
@@ -107,7 +113,11 @@ describe('short cuts', () => {
 
   test('guests are not led out through a car park to save a little', async () => {
     const carPark = area({ amenity: 'parking' }, box(20, -40, 80, -2));
-    const walk = await walksOn([footway('-100,0 0,0 50,60 100,0 200,0'), footway('0,0 100,0'), carPark]);
+    const walk = await walksOn([
+      footway('-100,0 0,0 50,60 100,0 200,0'),
+      footway('0,0 100,0'),
+      carPark,
+    ]);
     assertAbout(across(walk), 356);
   });
 

@@ -2,21 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { distanceM } from '../../../core/geo.js';
-import {
-  area,
-  at,
-  box,
-  build,
-  buildMap,
-  footway,
-  geojson,
-  landAt,
-  line,
-  placesFromMap,
-  point,
-  readFeatures,
-  readFile,
-} from './support.js';
+import { area, at, box, footway, geojson, line, point } from './sketch.js';
+import { build, buildMap, landAt, placesFromMap, readFeatures, readFile } from './support.js';
 
 const placesOf = async (features) => placesFromMap(await readFeatures(features));
 const placeTagged = async (tags) => (await placesOf([point(tags, 0, 0)]))[0];
@@ -55,7 +42,10 @@ describe('places from tags', () => {
       point({ attraction: 'yes', name: 'Davy Comet', minimum_height_requirement: '1.2' }, 7, 7),
       area({ building: 'yes', tourism: 'attraction', name: '"DAVY’S COMET"' }, box(30, 0, 60, 30)),
     ]);
-    assert.deepEqual(places.map(({ category, heightMinCm }) => [category, heightMinCm]), [['coaster', 120]]);
+    assert.deepEqual(
+      places.map(({ category, heightMinCm }) => [category, heightMinCm]),
+      [['coaster', 120]],
+    );
     assert.ok(distanceM(places[0], at(7, 7)) < 0.1);
   });
 
@@ -76,7 +66,11 @@ describe('places from tags', () => {
     for (const written of ['1.22', '1,22 m', '122 cm', '122', '48"', '48 in', `4'0"`]) {
       assert.equal(await limitOf({ minimum_height_requirement: written }), 122, written);
     }
-    const notLimits = [{ height: '80' }, { min_height: '2', building: 'yes' }, { min_height: 'tall' }];
+    const notLimits = [
+      { height: '80' },
+      { min_height: '2', building: 'yes' },
+      { min_height: 'tall' },
+    ];
     for (const tags of notLimits) assert.equal(await limitOf(tags), undefined);
   });
 

@@ -6,8 +6,8 @@ import { VectorTile } from '@mapbox/vector-tile';
 import Pbf from 'pbf';
 import { PMTiles } from 'pmtiles';
 
-import { localPlane } from '../../../core/geo.js';
 import { createRouter } from '../../../core/router.js';
+import { at, geojson, OUTLINE } from './sketch.js';
 
 // Tests build afresh, and leave nothing in the user's cache. The build reads this as it loads.
 export const cacheHome = mkdtempSync(path.join(tmpdir(), 'map-cache-'));
@@ -16,49 +16,6 @@ process.once('exit', () => rmSync(cacheHome, { recursive: true, force: true }));
 export const { buildMap, landAt, placesFromMap, readMap } = await import('../../map/index.js');
 
 export const SETTINGS = { name: 'Test Park', timeZone: 'Europe/London', attribution: '' };
-
-// Test maps are drawn in metres east and north of this spot.
-export const plane = localPlane([-1.5, 52]);
-
-export function at(x, y) {
-  const [lng, lat] = plane.toLngLat([x, y]);
-  return { lat, lng };
-}
-
-const feature = (properties, type, coordinates) => ({
-  type: 'Feature',
-  properties,
-  geometry: { type, coordinates },
-});
-
-export const box = (left, bottom, right, top) => [
-  [left, bottom],
-  [right, bottom],
-  [right, top],
-  [left, top],
-  [left, bottom],
-];
-export const point = (tags, x, y) => feature(tags, 'Point', plane.toLngLat([x, y]));
-export const area = (tags, ...rings) =>
-  feature(
-    tags,
-    'Polygon',
-    rings.map((ring) => ring.map(plane.toLngLat)),
-  );
-
-/** A line through positions written as `x,y x,y …`. */
-export function line(tags, positions) {
-  const corners = positions.split(' ').map((pair) => pair.split(',').map(Number));
-  return feature(tags, 'LineString', corners.map(plane.toLngLat));
-}
-export const footway = (positions, tags) => line({ highway: 'footway', ...tags }, positions);
-
-export const OUTLINE = area(
-  { tourism: 'theme_park', name: 'Test Park' },
-  box(-500, -500, 500, 500),
-);
-
-export const geojson = (features) => JSON.stringify({ type: 'FeatureCollection', features });
 
 export function folderWith(files) {
   const dir = mkdtempSync(path.join(cacheHome, 'park-'));
@@ -72,7 +29,8 @@ export const readFile = (name, content, settings) =>
 /** Reads features as a map, inside a park one kilometre square. */
 export const readFeatures = (features) => readFile('map.geojson', geojson([OUTLINE, ...features]));
 
-export const build = async (features, places = []) => buildMap(await readFeatures(features), places);
+export const build = async (features, places = []) =>
+  buildMap(await readFeatures(features), places);
 
 /** A function that gives the walk between two `[x, y]` positions on a map of these features. */
 export async function walksOn(features) {
