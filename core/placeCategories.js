@@ -24,7 +24,7 @@ const dining = (label, words, diningStyle, durationMin) =>
 
 /** Each category's `type`, `label`, everyday `words` for search, and `defaults`. */
 export const CATEGORIES = {
-  coaster: ride('Roller coaster', 'rollercoaster ジェットコースター', 3, 3, 35),
+  coaster: ride('Roller coaster', 'rollercoaster ジェットコースター コースター', 3, 3, 35),
   thrill: ride('Thrill ride', 'scary extreme', 3, 3, 25),
   water: ride('Water ride', 'wet splash flume', 2, 6, 25),
   dark: ride('Dark ride', 'indoor', 1, 6, 20),

@@ -33,15 +33,19 @@ function kindWords({ type, category }) {
   return kinds.map(({ label, words }) => `${label} ${words}`).join(' ');
 }
 
-function buildIndex(places) {
+// Kinds and areas repeat from place to place, so each is split once.
+function remembering(split) {
   const known = new Map();
-  // Kinds and areas repeat from place to place, so each is split once.
-  const repeated = (text) => known.get(text) ?? known.set(text, termsOf(text)).get(text);
+  return (text) => known.get(text) ?? known.set(text, split(text)).get(text);
+}
+
+function buildIndex(places) {
   const split = {
     name: termsOf,
     joinedName: (name) => [singular(foldedKey(name))],
-    kind: repeated,
-    area: repeated,
+    // Whole words only, or トラ (tiger) would find every アトラクション (attraction).
+    kind: remembering((text) => foldedWords(text).map(singular)),
+    area: remembering(termsOf),
     description: (text) => withoutFillers(termsOf(text)),
   };
   const index = new MiniSearch({
@@ -81,7 +85,7 @@ function findIn(index, query) {
       combineWith: 'OR',
       queries: [
         { combineWith: 'AND', fields, queries: terms.map(spell) },
-        { fields: ['joinedName'], queries: [spell(joined)] },
+        { fields: ['joinedName', 'kind'], queries: [spell(joined)] },
       ],
     });
   const asTyped = ask((term) => term);

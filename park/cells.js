@@ -12,6 +12,9 @@ function refuse(need) {
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const CLOCK = /^(\d{1,2})(?:[:.h](\d\d)(?::00)?)?\s*(?:([ap])\.?m\.?)?$/i;
 
+// A Japanese keyboard types full-width digits.
+const narrow = (text) => text.normalize('NFKC');
+
 /** What people type for "nothing here". */
 export const isBlank = (text) => /^(|-+|[–—?]|#?n\/?a|null|unknown)$/i.test(text);
 
@@ -24,7 +27,7 @@ export const line = (max) => (text) => paragraph(max)(text.replace(/\s+/g, ' '))
 export const number =
   ({ min, max, unit = /$/, whole = false, orZero = false }) =>
   (text) => {
-    const digits = text.replace(unit, '').trim().replace(',', '.').replace(/^[−–]/, '-');
+    const digits = narrow(text).replace(unit, '').trim().replace(',', '.').replace(/^[−–]/, '-');
     const value = DECIMAL.test(digits) ? Number(digits) : NaN;
     const inRange = (min <= value && value <= max) || (orZero && value === 0);
     if (inRange && (!whole || Number.isInteger(value))) return value;
@@ -35,7 +38,7 @@ export const number =
 
 /** `HH:mm`, from 9:30, 09:30:00, 9.30 or 9:30 PM. */
 export function time(text) {
-  const [, hour, minute, half] = text.match(CLOCK) ?? [];
+  const [, hour, minute, half] = narrow(text).match(CLOCK) ?? [];
   const hours = half ? (hour % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
   const minutes = hours * 60 + Number(minute ?? 0);
   const valid = half ? hour >= 1 && hour <= 12 : minute && minutes <= 24 * 60;

@@ -16,8 +16,9 @@ const QUOTED_LENGTH = 40;
 const quoted = (text) =>
   JSON.stringify(text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text);
 
-// A name or an id is taken at its word: a ride may be called "Unknown".
-const isEmpty = (column, text) => (['id', 'name'].includes(column) ? !text : isBlank(text));
+// These are taken at their word: a ride may be called "Unknown".
+const LITERAL_COLUMNS = ['id', ...REQUIRED_COLUMNS];
+const isEmpty = (column, text) => (LITERAL_COLUMNS.includes(column) ? !text : isBlank(text));
 
 function readCells(cells, problem) {
   const values = {};
