@@ -1,11 +1,38 @@
 import { stat } from 'node:fs/promises';
 
+import { buildMap, landAt, placesFromMap, readMap } from './map/index.js';
 import { readPhotos } from './photos.js';
 import { completePlaces } from './places.js';
 import { readPlacesCsv } from './placesCsv.js';
 import { createFindings, inReadingOrder, ParkError } from './problems.js';
 import { checkReferences } from './references.js';
 import { readSettings } from './settings.js';
+import { openSettingsFile } from './settingsFile.js';
+
+/** What `work` gives, or undefined once the problems that it threw are in `findings`. */
+const noting = (findings, work) =>
+  work.catch((error) => {
+    if (!(error instanceof ParkError)) throw error;
+    findings.problems.push(...error.problems);
+  });
+
+/** Enough for the map to be checked while park.json has problems. */
+async function standInSettings(dir) {
+  const name = (await openSettingsFile(dir)).value?.name;
+  return { name: typeof name === 'string' ? name : '', timeZone: 'UTC', attribution: '' };
+}
+
+const isPinned = ({ name, lat, lng }) => name && lat !== undefined && lng !== undefined;
+
+/** The sheet's places, or without a sheet the map's. Null when their source cannot be read. */
+async function readPlaces(dir, findings, map) {
+  const listed = await readPlacesCsv(dir, findings);
+  if (listed === null || (!listed && map === undefined)) return null;
+  if (!listed) return completePlaces(map ? placesFromMap(map) : []);
+  return completePlaces(listed).map((place) =>
+    place.area || !isPinned(place) ? place : { ...place, area: landAt(map, place) },
+  );
+}
 
 function withContent(settings, places, photos) {
   const durations = new Map(places.map(({ id, durationMin }) => [id, durationMin]));
@@ -23,9 +50,9 @@ function withContent(settings, places, photos) {
 /**
  * Reads a park folder into `{dir, settings, places, map, files, warnings}`, or throws a ParkError
  * with all of its problems. `files` maps a public path, served under `/park/` and bundled into the
- * phone app, to its bytes. With a `cacheDir`, photos are scaled only once.
+ * phone app, to its bytes.
  */
-export async function loadPark(dir, { cacheDir } = {}) {
+export async function loadPark(dir) {
   const isFolder = await stat(dir).then(
     (found) => found.isDirectory(),
     () => false,
@@ -34,26 +61,22 @@ export async function loadPark(dir, { cacheDir } = {}) {
 
   const findings = createFindings();
   const settings = await readSettings(dir, findings);
-  const listed = await readPlacesCsv(dir, findings);
-  const partials = listed === undefined ? [] : listed;
-  const bare = completePlaces(partials ?? []);
+  const source = await noting(findings, readMap(dir, settings ?? (await standInSettings(dir))));
+  const read = await readPlaces(dir, findings, source);
+  const bare = read ?? [];
+  const map = source && (await noting(findings, buildMap(source, bare.filter(isPinned))));
   const newsImages = (settings?.news ?? []).map(({ image }) => image).filter(Boolean);
-  const photos = await readPhotos(dir, findings, { places: bare, newsImages, cacheDir });
+  const photos = await readPhotos(dir, findings, { places: bare, newsImages });
   await checkReferences(dir, findings, {
-    placeIds: partials && new Set(bare.map(({ id }) => id)),
+    placeIds: read && new Set(read.map(({ id }) => id)),
     hasPhoto: photos.urlOf,
   });
-  if (findings.problems.length > 0) {
-    throw new ParkError(inReadingOrder(findings.problems), inReadingOrder(findings.warnings));
-  }
+
+  const warnings = inReadingOrder([...findings.warnings, ...(map?.warnings ?? [])]);
+  if (findings.problems.length > 0)
+    throw new ParkError(inReadingOrder(findings.problems), warnings);
 
   const places = bare.map((place) => ({ ...place, photos: photos.urlsOf(place) }));
-  return {
-    dir,
-    settings: withContent(settings, places, photos),
-    places,
-    map: null,
-    files: photos.files,
-    warnings: inReadingOrder(findings.warnings),
-  };
+  const files = new Map([...photos.files, ...(map?.files ?? [])]);
+  return { dir, settings: withContent(settings, places, photos), places, map, files, warnings };
 }

@@ -54,10 +54,10 @@ function photosByPlace(photos, places) {
       .map(({ photo }) => photo);
 }
 
-async function load({ name, notes }, folder, cacheDir) {
+async function load({ name, notes }, folder) {
   const { bytes, cause } = await readParkFile(path.join(folder, name), MAX_MEGABYTES);
   if (!bytes) return notes.problem(cause);
-  return scalePhoto(bytes, cacheDir).catch((error) =>
+  return scalePhoto(bytes).catch((error) =>
     notes.problem(`The picture cannot be read (${error.message.split('\n')[0]}).`),
   );
 }
@@ -66,7 +66,7 @@ async function load({ name, notes }, folder, cacheDir) {
  * Matches `photos/` to places and news, and scales what is used. Gives the public `files`,
  * `urlsOf(place)`, and `urlOf(name)` for a picture that park.json names.
  */
-export async function readPhotos(dir, findings, { places, newsImages, cacheDir }) {
+export async function readPhotos(dir, findings, { places, newsImages }) {
   const folder = path.join(dir, 'photos');
   const photos = await listPhotos(folder, findings);
   const named = (name) => photos.get(keyOf(stemOf(name)));
@@ -75,7 +75,7 @@ export async function readPhotos(dir, findings, { places, newsImages, cacheDir }
 
   const queue = used.values();
   const worker = async () => {
-    for (const photo of queue) photo.bytes = await load(photo, folder, cacheDir);
+    for (const photo of queue) photo.bytes = await load(photo, folder);
   };
   await Promise.all(Array.from({ length: AT_ONCE }, worker));
 

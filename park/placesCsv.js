@@ -6,7 +6,7 @@ import { categoryOf, columnOf, COLUMNS, REQUIRED_COLUMNS } from './placeColumns.
 import { readParkFile } from './readFile.js';
 import { readSheet } from './sheet.js';
 
-export const PLACES_FILE = 'places.csv';
+const PLACES_FILE = 'places.csv';
 const MAX_MEGABYTES = 10;
 const MAX_PLACES = 5000;
 const CM_PER_INCH = 2.54;

@@ -1,8 +1,11 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { createHash } from 'node:crypto';
+import { mkdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import sharp from 'sharp';
+import writeFileAtomic from 'write-file-atomic';
+
+import { CACHE_DIR } from './cacheDir.js';
 
 // A phone's full width at three pixels to the point. Every photo is also bundled into the app.
 const MAX_SIDE = 1200;
@@ -24,21 +27,18 @@ const scale = (bytes, { format }) =>
     .toBuffer();
 
 async function keep(file, bytes) {
-  // Several processes start at once, and none may read a half-written file.
-  const draft = `${file}.${randomUUID()}`;
   await mkdir(path.dirname(file), { recursive: true });
-  await writeFile(draft, bytes);
-  await rename(draft, file);
+  // Several processes start at once, and none may read a half-written file.
+  await writeFileAtomic(file, bytes);
 }
 
-/** A picture as an upright, phone-sized WebP with no metadata. `cacheDir` keeps it for next time. */
-export async function scalePhoto(bytes, cacheDir) {
+/** A picture as an upright, phone-sized WebP with no metadata. It is kept for the next start. */
+export async function scalePhoto(bytes) {
   const metadata = await sharp(bytes, INPUT).metadata();
   if (isReady(metadata, bytes)) return bytes;
-  if (!cacheDir) return scale(bytes, metadata);
 
   const hash = createHash('sha256').update(bytes).digest('hex');
-  const file = path.join(cacheDir, 'photos', `${hash}-${MAX_SIDE}-${QUALITY}.webp`);
+  const file = path.join(CACHE_DIR, 'photos', `${hash}-${MAX_SIDE}-${QUALITY}.webp`);
   const kept = await readFile(file).catch(() => null);
   if (kept) return kept;
   const scaled = await scale(bytes, metadata);

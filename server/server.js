@@ -11,7 +11,6 @@ import { SetupError } from './lib/errors.js';
 import { importFolder } from './lib/importFolder.js';
 import { startJobs } from './lib/jobs.js';
 import { log } from './lib/log.js';
-import { CACHE_DIR } from './lib/paths.js';
 import { runtime } from './lib/runtime.js';
 
 const DRAIN_MS = 10_000;
@@ -19,7 +18,7 @@ const DRAIN_MS = 10_000;
 const load = async (folder) => (await importFolder(new URL(folder, import.meta.url))).flat();
 
 async function readPark(dir) {
-  const park = await loadPark(dir, { cacheDir: CACHE_DIR }).catch((error) => {
+  const park = await loadPark(dir).catch((error) => {
     throw error instanceof ParkError ? new SetupError(error.message) : error;
   });
   for (const warning of park.warnings) log.info(describeProblem(warning));

@@ -1,6 +1,5 @@
 import { describeProblem, ParkError } from '../../park/problems.js';
 import { SetupError } from '../../server/lib/errors.js';
-import { CACHE_DIR } from '../../server/lib/paths.js';
 
 const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
@@ -25,7 +24,7 @@ function summaryOf({ settings, places, map, files }) {
 async function check(dir) {
   const { loadPark } = await import('../../park/loadPark.js');
   try {
-    const park = await loadPark(dir, { cacheDir: CACHE_DIR });
+    const park = await loadPark(dir);
     printWarnings(park.warnings);
     console.log(summaryOf(park));
   } catch (error) {
