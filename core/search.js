@@ -73,19 +73,25 @@ const withOneTypo = (term) =>
 const matchesByName = ({ match }) =>
   Object.values(match).some((fields) => fields.some((field) => NAMING_FIELDS.includes(field)));
 
+// A letter or two begin some word about nearly every place, so they are looked for in less.
+function fieldsFor(letters) {
+  if (/^[a-z]$/.test(letters)) return ['name'];
+  return /^[a-z]{2}$/.test(letters) ? NAMING_FIELDS : Object.keys(BOOST);
+}
+
 function findIn(index, query) {
   const typed = termsOf(query);
   const telling = withoutFillers(typed);
   const terms = telling.length > 0 ? telling : typed;
-  // One or two letters begin a word in nearly every description.
-  const fields = /^[a-z]{1,2}$/.test(terms.join('')) ? NAMING_FIELDS : Object.keys(BOOST);
+  const fields = fieldsFor(terms.join(''));
+  const joinedFields = typed.length > 1 ? ['joinedName', 'kind'] : ['joinedName'];
   const joined = singular(foldedKey(query));
   const ask = (spell) =>
     index.search({
       combineWith: 'OR',
       queries: [
         { combineWith: 'AND', fields, queries: terms.map(spell) },
-        { fields: ['joinedName', 'kind'], queries: [spell(joined)] },
+        { fields: joinedFields, queries: [spell(joined)] },
       ],
     });
   const asTyped = ask((term) => term);
