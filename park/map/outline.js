@@ -1,10 +1,11 @@
 import { isInside, localPlane, roundPosition } from '../../core/geo.js';
-import { MapRefusal, MAX_SPAN_KM } from './limits.js';
+import { MapRefusal, MAX_OUTLINE_POINTS, MAX_SPAN_KM } from './limits.js';
 import { union } from './overlay.js';
-import { areaOf, boxOf, greatest, mapPositions, positionsOf } from './shapes.js';
+import { areaOf, boxOf, greatest, mapPositions, positionsOf, simplified } from './shapes.js';
 import { isThemePark, nameKey } from './tags.js';
 
 const BOX_MARGIN_M = 20;
+const DETAIL_M = 0.1;
 
 const sizeOf = ({ parts }) => areaOf(parts);
 
@@ -23,6 +24,17 @@ function findParkPolygon(features, parkName) {
     greatest(aroundMarker, (polygon) => -sizeOf(polygon)) ??
     greatest(themeParks, sizeOf)
   );
+}
+
+function repaired(polygons) {
+  const plain = simplified(polygons, DETAIL_M);
+  if (plain.flat(2).length > MAX_OUTLINE_POINTS) {
+    const limit = MAX_OUTLINE_POINTS.toLocaleString('en');
+    throw new MapRefusal(`The park's outline has over ${limit} corners. Simplify it.`);
+  }
+  const outline = union(plain);
+  if (outline.length === 0) throw new MapRefusal("The park's outline encloses nothing.");
+  return outline;
 }
 
 export const rectangle = ([left, bottom, right, top]) => [
@@ -53,8 +65,7 @@ export function findOutline(features, parkName) {
   }
   const corners = [toXY([west, south]), toXY([east, north])];
   const outline = feature
-    ? union(mapPositions(feature.parts, toXY))
+    ? repaired(mapPositions(feature.parts, toXY))
     : [rectangle(boxOf(corners, BOX_MARGIN_M))];
-  if (outline.length === 0) throw new MapRefusal("The park's outline encloses nothing.");
   return { feature, origin, outline };
 }

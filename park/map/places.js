@@ -101,20 +101,33 @@ function candidatesIn(features) {
   });
 }
 
-/** Gathers the features that are one place: a ride's station, building and every piece of track. */
-function grouped(candidates) {
-  const near = indexByBox(candidates, ({ xy }) => boxOf([xy]));
+function groupedBy(items, keyOf) {
   const groups = new Map();
-  for (const candidate of candidates) {
-    const { key, type, xy } = candidate;
-    const isTwin = (other) => other.group && other.key === key;
-    candidate.group =
-      type === 'ride' ? key : (near(boxOf([xy], SAME_PLACE_M)).find(isTwin)?.group ?? candidate);
-    if (!groups.has(candidate.group)) groups.set(candidate.group, []);
-    groups.get(candidate.group).push(candidate);
+  for (const item of items) {
+    const key = keyOf(item);
+    (groups.get(key) ?? groups.set(key, []).get(key)).push(item);
   }
   return [...groups.values()];
 }
+
+/** Of several places with one name, gathers those that stand together. */
+function standingTogether(namesakes) {
+  const near = indexByBox(namesakes, ({ xy }) => boxOf([xy]));
+  const leaders = new Map();
+  for (const leader of namesakes) {
+    if (leaders.has(leader)) continue;
+    for (const other of near(boxOf([leader.xy], SAME_PLACE_M))) {
+      if (!leaders.has(other)) leaders.set(other, leader);
+    }
+  }
+  return groupedBy(namesakes, (one) => leaders.get(one));
+}
+
+/** Gathers the features that are one place: a ride's station, building and every piece of track. */
+const grouped = (candidates) =>
+  groupedBy(candidates, ({ key }) => key).flatMap((namesakes) =>
+    namesakes[0].type === 'ride' ? [namesakes] : standingTogether(namesakes),
+  );
 
 /** Most of a track is out of reach, so its pin goes where it comes closest to a path. */
 function besidePath(tracks, paths) {

@@ -1,5 +1,5 @@
 // Restores the junctions that simplified or carelessly drawn lines have lost.
-import { flatDistance, nearestOnSegment } from '../../../core/geo.js';
+import { between, flatDistance, nearestOnSegment } from '../../../core/geo.js';
 import { LAST_RESORT } from '../../../core/pathGraph.js';
 import { MapRefusal, MAX_OVERLAP } from '../limits.js';
 import { boxOf, crossing, indexByBox } from '../shapes.js';
@@ -9,27 +9,35 @@ export const JOIN_M = 3;
 // Ways already joined this closely need no repair, and one could skip a few steps or a gate.
 const ALREADY_JOINED_M = 12;
 const TOUCHING_M = 0.5;
+const STRETCH_M = 20;
 
-/** A function that finds the open segments which touch a box. */
+/** The open `segments`, and functions that find those in a box or along a line. */
 export function indexSegments(ways) {
   const segments = ways.filter(({ flags }) => !(flags & CLOSED)).flatMap((way) => way.segments);
   segments.forEach((segment, order) => (segment.order = order));
   const find = indexByBox(segments, ({ line }) => boxOf(line));
   function segmentsIn(box) {
     const found = find(box);
-    if (found.length <= MAX_OVERLAP) return found;
-    throw new MapRefusal(
-      `Over ${MAX_OVERLAP.toLocaleString('en')} pieces of path overlap in one spot. ` +
-        'Remove repeated lines and stray points.',
-    );
+    const isHeap =
+      found.length > MAX_OVERLAP.segments ||
+      (found.length > MAX_OVERLAP.ways && new Set(found.map(({ way }) => way)).size > MAX_OVERLAP.ways);
+    if (!isHeap) return found;
+    throw new MapRefusal('Hundreds of paths overlap in one spot. Remove the repeated lines.');
   }
-  return { segments, segmentsIn };
+  // A long diagonal's box holds half the park, so it is searched a stretch at a time.
+  function segmentsAlong([a, b]) {
+    const count = Math.ceil(flatDistance(a, b) / STRETCH_M) || 1;
+    const stretch = (index) => [between(a, b, index / count), between(a, b, (index + 1) / count)];
+    const boxes = Array.from({ length: count }, (_, index) => boxOf(stretch(index)));
+    return [...new Set(boxes.flatMap(segmentsIn))];
+  }
+  return { segments, segmentsIn, segmentsAlong };
 }
 
 /** Joins ways that cross at one level. */
-export function joinCrossings(network, { segments, segmentsIn }) {
+export function joinCrossings(network, { segments, segmentsAlong }) {
   for (const segment of segments) {
-    for (const other of segmentsIn(boxOf(segment.line))) {
+    for (const other of segmentsAlong(segment.line)) {
       if (other.order <= segment.order || other.way.level !== segment.way.level) continue;
       const shares = crossing(segment.line, other.line);
       if (!shares) continue;
@@ -51,15 +59,14 @@ export const openEnds = (ways) =>
     .filter(({ flags }) => !(flags & CLOSED))
     .flatMap((way) => way.ends.map((node) => ({ way, node })));
 
-/** Whether one way passes over or under another, away from the ends of the first. */
-function passesOver(way, other, { segmentsIn }) {
+/** The ways that a bridge or tunnel passes over or under, away from its ends. */
+function waysCrossedBy(way, { segmentsAlong }) {
   const isAtEnd = ([a, b]) =>
     way.ends.some(({ xy }) => nearestOnSegment(xy, a, b).gap <= TOUCHING_M);
-  return way.segments.some(({ line }) =>
-    segmentsIn(boxOf(line)).some(
-      (segment) => segment.way === other && crossing(line, segment.line) && !isAtEnd(segment.line),
-    ),
+  const crossed = way.segments.flatMap(({ line }) =>
+    segmentsAlong(line).filter((other) => crossing(line, other.line) && !isAtEnd(other.line)),
   );
+  return new Set(crossed.map((other) => other.way));
 }
 
 /** Where an end could join a segment, as `{share, xy, gap}`, or null. */
@@ -69,7 +76,8 @@ function spotOn(segment, { way, node }, index) {
   if (!isLevel) {
     if (!landsAt(way, node)) return null;
     const [raised, flat] = way.level === 0 ? [other, way] : [way, other];
-    if (passesOver(raised, flat, index)) return null;
+    raised.crossed ??= waysCrossedBy(raised, index);
+    if (raised.crossed.has(flat)) return null;
   }
   if (!other.isSteps && (isLevel || other.level === 0)) {
     return nearestOnSegment(node.xy, ...segment.line);

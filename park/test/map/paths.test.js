@@ -32,6 +32,15 @@ describe('junctions', () => {
     assertAbout(northwards(await walksOn([street, ...fork])), 400);
   });
 
+  test('a long straight path through a crowded park is no heap of overlaps', async () => {
+    const rungs = Array.from({ length: 1200 }, (_, index) => {
+      const [x, y] = [(index % 40) * 10, Math.floor(index / 40) * 10];
+      return footway(`${x},${y} ${x + 4},${y}`);
+    });
+    const walk = await walksOn([...rungs, footway('0,0 400,300')]);
+    assertAbout(walk([0, 0], [400, 300]), 500);
+  });
+
   test('a fence keeps a near miss apart', async () => {
     const fence = line({ barrier: 'fence' }, '-20,1 20,1');
     assert.equal(northwards(await walksOn([street, fence, footway('0,2 0,200')])), null);
