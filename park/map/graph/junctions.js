@@ -20,7 +20,8 @@ export function indexSegments(ways) {
     const found = find(box);
     const isHeap =
       found.length > MAX_OVERLAP.segments ||
-      (found.length > MAX_OVERLAP.ways && new Set(found.map(({ way }) => way)).size > MAX_OVERLAP.ways);
+      (found.length > MAX_OVERLAP.ways &&
+        new Set(found.map(({ way }) => way)).size > MAX_OVERLAP.ways);
     if (!isHeap) return found;
     throw new MapRefusal('Hundreds of paths overlap in one spot. Remove the repeated lines.');
   }
