@@ -20,9 +20,10 @@ const countOf = (lines) => lines.reduce((sum, { qty }) => sum + qty, 0);
 /** The lines, each with its `product`, once they are known to make up one order. */
 function withProducts(asked) {
   const refusal = (code, message) => new HttpError(400, code, message, { field: 'lines' });
+  const notOnSale = () => refusal('unknownProduct', 'That is not on sale.');
   const lines = asked.map((line) => ({ ...line, product: productById(line.productId) }));
   for (const { product } of lines) {
-    if (!ORDER_KINDS[product?.kind]) throw refusal('unknownProduct', 'That is not on sale.');
+    if (!product) throw notOnSale();
     if (product.kind !== lines[0].product.kind) {
       throw refusal('mixedKinds', 'Tickets, photo passes and prints are ordered separately.');
     }
@@ -30,6 +31,7 @@ function withProducts(asked) {
       throw refusal('overLimit', `${product.name}: an order holds up to ${product.maxPerOrder}.`);
     }
   }
+  if (!ORDER_KINDS[lines[0].product.kind]) throw notOnSale();
   return lines;
 }
 
