@@ -10,6 +10,7 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .max(254, 'That address is too long.')
+  .regex(/^[^\u0000-\u001f\u007f]*$/, 'Use one line of plain text.')
   .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an address like name@example.com.');
 
 export const currentPasswordSchema = z
