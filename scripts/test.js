@@ -5,6 +5,7 @@ import { readdirSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
+import { findChromium } from '../e2e/support/chromium.js';
 import { needsRealData } from '../park/test/support/parks.js';
 import { startReplicaSet } from '../server/demo/mongod.js';
 import { ROOT } from '../server/lib/paths.js';
@@ -33,7 +34,11 @@ const STAGES = {
   unit: () => nodeTests('core', 'park'),
   api: () => nodeTests('server', 'cli'),
   components: () => passes(`npx jest --maxWorkers=${workers}`, path.join(ROOT, 'mobile')),
-  browser: () => buildWebIfStale().then(() => nodeTests('e2e')),
+  async browser() {
+    findChromium();
+    await buildWebIfStale();
+    return nodeTests('e2e');
+  },
 };
 
 const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(STAGES);

@@ -48,7 +48,7 @@ export function readConfig(env, mode) {
     port: data.PORT,
     host: data.HOST,
     parkDir: data.PARK_DIR,
-    mongoUrl: data.MONGO_URL,
+    databaseUrl: data.MONGO_URL,
     operatorKey: data.OPERATOR_KEY,
     sessionKey: createSecretKey(Buffer.from(data.JWT_SECRET)),
     ticketKeys: data.TICKET_KEYS,

@@ -22,9 +22,9 @@ async function claim(mode) {
 }
 
 /** Connects, checks that the database suits this server, and waits for every model's indexes. */
-export async function openDatabase({ mongoUrl, mode }) {
+export async function openDatabase({ databaseUrl, mode }) {
   await mongoose
-    .connect(mongoUrl, {
+    .connect(databaseUrl, {
       w: 'majority',
       autoCreate: false,
       autoIndex: false,

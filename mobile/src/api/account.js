@@ -1,0 +1,7 @@
+import { http } from './http';
+
+export const postSignIn = (credentials) => http.post('/auth/login', credentials, { signed: false });
+export const postRegistration = (form) => http.post('/auth/register', form, { signed: false });
+export const postSignOut = (token) =>
+  http.post('/auth/logout', {}, { signed: false, headers: { Authorization: `Bearer ${token}` } });
+export const getProfile = () => http.get('/me');

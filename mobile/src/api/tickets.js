@@ -1,0 +1,3 @@
+import { http } from './http';
+
+export const getTickets = () => http.get('/tickets');

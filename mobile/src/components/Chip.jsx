@@ -1,0 +1,41 @@
+import { StyleSheet } from 'react-native';
+
+import { colors, radius, space } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `role` is `radio` for one of a set, or `checkbox` for a filter that stands alone. */
+export function Chip({ title, icon, chosen = false, role = 'checkbox', onPress, ...props }) {
+  const ink = chosen ? 'onNavy' : 'navy';
+  return (
+    <Touchable
+      role={role}
+      label={title}
+      aria-checked={chosen}
+      onPress={() => onPress()}
+      style={[styles.chip, chosen && styles.chosen]}
+      {...props}
+    >
+      {icon && <Icon path={icon} size={18} color={ink} />}
+      <Text variant="label" color={ink}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs + 2,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  chosen: { backgroundColor: colors.navy, borderColor: colors.navy },
+});

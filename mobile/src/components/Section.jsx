@@ -1,0 +1,26 @@
+import { Button } from './Button';
+import { Column } from './Column';
+import { Row } from './Row';
+import { Text } from './Text';
+
+/** A titled part of a page. `action` is `{title, onPress}`, as in "See all". */
+export function Section({ title, overline, action, children }) {
+  return (
+    <Column gap="md">
+      <Row>
+        <Column grow>
+          {overline && (
+            <Text variant="overline" color="orangeInk">
+              {overline}
+            </Text>
+          )}
+          <Text variant="title" heading>
+            {title}
+          </Text>
+        </Column>
+        {action && <Button small look="quiet" {...action} />}
+      </Row>
+      {children}
+    </Column>
+  );
+}

@@ -1,0 +1,27 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+import { size } from '../theme';
+
+/** Everything that can be tapped: large enough for a thumb, and it shows that it was pressed. */
+export function Touchable({ role = 'button', label, disabled, style, ...props }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: size.target, minHeight: size.target },
+  pressed: { opacity: 0.75 },
+  disabled: { opacity: 0.5 },
+});

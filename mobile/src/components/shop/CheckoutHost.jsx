@@ -1,0 +1,3 @@
+export function CheckoutHost() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { useConnection } from '../stores/connection';
+
+export const useOffline = () => useConnection((state) => state.offline);
