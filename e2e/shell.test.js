@@ -29,3 +29,27 @@ test('on a wide window the app stays phone-shaped', async (t) => {
   await shot(page, 'wide');
   assert.equal((await page.getByRole('main').boundingBox()).width, 480);
 });
+
+test('a guest registers, changes their password and signs out', async (t) => {
+  const phone = await newPhone(t);
+  const page = await phone.open('/me');
+  await press(page, 'Sign in');
+  await press(page, 'Create an account');
+  await page.getByLabel('Name', { exact: true }).fill('New Guest');
+  await page.getByLabel('Email').fill('new@example.com');
+  await page.getByLabel('Password', { exact: true }).fill('first password');
+  await shot(page, 'register');
+  await press(page, 'Create account');
+
+  await press(page, 'Change password');
+  await page.getByLabel('Current password').fill('first password');
+  await page.getByLabel('New password', { exact: true }).fill('second password');
+  await press(page, 'Save new password');
+  await see(page, 'Your password is changed.');
+  const credentials = { email: 'new@example.com', password: 'second password' };
+  await server.visitor.post('/auth/login', credentials).expect(200);
+
+  await press(page, 'Sign out');
+  await press(page, 'Sign out and remove tickets');
+  await see(page, 'Sign in to buy tickets');
+});

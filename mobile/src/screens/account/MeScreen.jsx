@@ -1,6 +1,10 @@
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { MenuRow } from '../../components/MenuRow';
 import { Screen } from '../../components/Screen';
 import { SignInPrompt } from '../../components/SignInPrompt';
+import { Text } from '../../components/Text';
+import { ACCOUNT_MENU } from '../../config/accountMenu';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { confirm } from '../../stores/confirmation';
 import { endSession, useSession } from '../../stores/session';
@@ -15,12 +19,27 @@ async function signOut() {
   if (agreed) await endSession();
 }
 
-export default function MeScreen() {
+export default function MeScreen({ navigation }) {
   const user = useSession((state) => state.user);
   const signedIn = useSignedIn();
   return (
-    <Screen title="Me" subtitle={user?.email}>
-      {!signedIn && <SignInPrompt reason="Sign in to buy tickets and book rides." />}
+    <Screen title="Me">
+      {user && (
+        <Card look="navy">
+          <Text variant="title" color="onNavy">
+            {user.displayName}
+          </Text>
+          <Text color="onNavyMuted">{user.email}</Text>
+        </Card>
+      )}
+      {signedIn && (
+        <Card>
+          {ACCOUNT_MENU.map(({ route, ...row }) => (
+            <MenuRow key={route} {...row} onPress={() => navigation.navigate(route)} />
+          ))}
+        </Card>
+      )}
+      {!signedIn && <SignInPrompt reason="Sign in to buy tickets and see your orders." />}
       {user && <Button title="Sign out" look="danger" onPress={signOut} />}
     </Screen>
   );
