@@ -6,7 +6,7 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { enableScreens } from 'react-native-screens';
+import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import { TabBarShown } from '../hooks/useBottomSpace';
 import { colors } from '../theme';
@@ -16,7 +16,7 @@ import { PUSHED_SCREENS, TAB_SCREENS } from './screens';
 import { TabBar } from './TabBar';
 
 // On the web this takes hidden tabs out of the page, so that the keyboard cannot reach them.
-enableScreens();
+if (!screensEnabled()) enableScreens();
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();

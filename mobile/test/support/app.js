@@ -28,6 +28,8 @@ export async function launchApp({ path = '', guest } = {}) {
   jest.resetModules();
   library = require('@testing-library/react-native/pure');
   library.configure({ asyncUtilTimeout: 20_000 });
+  // Replies from the real server arrive when they will, so updates cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const native = require('react-native');
   const setAppState = watchAppState(native);
   native.Linking.getInitialURL = async () => `parkguide://${path.replace(/^\//, '')}`;
