@@ -1,4 +1,4 @@
-import { getTickets } from '../api/tickets';
+import { getTickets, patchTicket } from '../api/tickets';
 import { createResource } from './createResource';
 
 const isTicket = (ticket) => typeof ticket?.qrPayload === 'string' && Boolean(ticket.visitDate);
@@ -16,3 +16,7 @@ export const keepTickets = (tickets) =>
   ticketsResource.update((saved = []) => [
     ...new Map([...saved, ...tickets].map((ticket) => [ticket.id, ticket])).values(),
   ]);
+
+export async function renameHolder(id, holderName) {
+  await keepTickets([await patchTicket(id, { holderName })]);
+}

@@ -1,0 +1,61 @@
+import { mdiPlus } from '@mdi/js';
+
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { ResourceStatus } from '../../components/ResourceStatus';
+import { Screen } from '../../components/Screen';
+import { NoTickets } from '../../components/tickets/NoTickets';
+import { SavedStatus } from '../../components/tickets/SavedStatus';
+import { VisitList } from '../../components/tickets/VisitList';
+import { useOffline } from '../../hooks/useOffline';
+import { useResource } from '../../hooks/useResource';
+import { useOpenSignIn } from '../../hooks/useSignedIn';
+import { useSession } from '../../stores/session';
+import { ticketsResource } from '../../stores/tickets';
+
+const POLL_MS = 30_000;
+
+function SavedTickets({ tickets }) {
+  const signedOut = useSession(({ known, token }) => known && !token);
+  const openSignIn = useOpenSignIn();
+  const signIn = () => openSignIn('Sign in to keep your tickets up to date.');
+  return (
+    <>
+      {signedOut ? (
+        <Notice
+          text="You are signed out. Your saved tickets still work at the gate."
+          action={{ title: 'Sign in', onPress: signIn }}
+        />
+      ) : (
+        <ResourceStatus of={tickets} what="your tickets" />
+      )}
+      <SavedStatus of={tickets} />
+      <VisitList tickets={tickets.data} />
+    </>
+  );
+}
+
+export default function TicketsScreen({ navigation }) {
+  const tickets = useResource(ticketsResource, { pollMs: POLL_MS });
+  const offline = useOffline();
+
+  return (
+    <Screen title="Tickets" subtitle="Your codes open with no signal." onRefresh={tickets.refresh}>
+      <Button
+        title="Buy tickets"
+        icon={mdiPlus}
+        disabled={offline}
+        onPress={() => navigation.navigate('Shop')}
+      />
+      {tickets.data?.length > 0 ? (
+        <SavedTickets tickets={tickets} />
+      ) : (
+        <NoTickets
+          of={tickets}
+          title="No tickets yet"
+          message="Buy tickets for your visit, and their QR codes will wait here."
+        />
+      )}
+    </Screen>
+  );
+}
