@@ -18,4 +18,8 @@ function projectFor(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 120_000 };
+module.exports = {
+  globalSetup: '<rootDir>/test/support/bundleDemoPark.js',
+  projects: ['ios', 'android'].map(projectFor),
+  testTimeout: 120_000,
+};

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../../core/dates';
 import { createParkTime } from '../../../core/parkTime';
 import { getPark, getParkDays } from '../api/park';
+import { snapshotOf } from '../device/parkBundle';
 import { createResource } from './createResource';
 
 /** The park, and `clockOffsetMs`: how far the server's clock is ahead of the phone's. */
@@ -11,6 +12,7 @@ export const parkResource = createResource({
     return { ...park, clockOffsetMs: Date.parse(park.now) - Date.now() };
   },
   accepts: (park) => Array.isArray(park?.offsets),
+  seed: () => snapshotOf('park'),
   essential: true,
   freshMs: MINUTE_MS,
 });
@@ -18,6 +20,7 @@ export const parkResource = createResource({
 export const parkDaysResource = createResource({
   name: 'park-days',
   load: getParkDays,
+  seed: () => snapshotOf('park-days'),
   essential: true,
   freshMs: MINUTE_MS,
 });
