@@ -58,7 +58,9 @@ const collator = new Intl.Collator('en', { sensitivity: 'base', numeric: true })
 const rankOf = (wait) =>
   queueMinutes(wait) === null ? 1 + STATUS_ORDER.indexOf(wait?.status ?? 'unknown') : 0;
 
-const byName = (a, b) => collator.compare(a.place.name, b.place.name);
+export const compareNames = (a, b) => collator.compare(a.name, b.name);
+
+const byName = (a, b) => compareNames(a.place, b.place);
 
 const byWait = (direction) => (a, b) =>
   rankOf(a.wait) - rankOf(b.wait) ||

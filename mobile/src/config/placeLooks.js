@@ -84,3 +84,6 @@ export const PLACE_TYPE_CHOICES = [
     icon: TYPE_LOOKS[value].icon,
   })),
 ];
+
+/** "Roller coaster · Harbour Gate" */
+export const whatAndWhere = (place) => [kindLabel(place), place.area].filter(Boolean).join(' · ');

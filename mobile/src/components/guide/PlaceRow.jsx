@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { lookOf } from '../../config/placeLooks';
+import { whatAndWhere } from '../../config/placeLooks';
 import { space, tones } from '../../theme';
 import { Card } from '../Card';
 import { Column } from '../Column';
@@ -25,7 +25,7 @@ export function PlaceRow({ place, wait, detail, trailing, onPress }) {
             {place.name}
           </Text>
           <Text variant="small" color="muted">
-            {[lookOf(place).label, place.area].filter(Boolean).join(' · ')}
+            {whatAndWhere(place)}
           </Text>
         </Column>
         <Row wrap gap="sm" style={styles.status}>
