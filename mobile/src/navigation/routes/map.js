@@ -1,1 +1,3 @@
-export default {};
+export default {
+  Map: { title: 'Map', path: 'map', load: () => import('../../screens/map/MapScreen') },
+};
