@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { distanceM, isInside } from '../../../../core/geo';
+import { MAX_OFF_PATH_M } from '../../../../core/router';
 import { Button } from '../../components/Button';
 import { ChipChoice } from '../../components/ChipChoice';
 import { IconButton } from '../../components/IconButton';
@@ -21,7 +22,6 @@ import { filtersFor, passes, URGENT } from './filters';
 import { MapSearch } from './MapSearch';
 import { PlaceSheet } from './PlaceSheet';
 
-const GATE_MARGIN_M = 150;
 /** The search box and the filters, at the usual size of text. */
 const CONTROLS_HEIGHT = 118;
 const SHEET_HEIGHT = 190;
@@ -51,7 +51,7 @@ export function MapExplorer({ info, places, selectedId }) {
   );
   const selected = mapped.find((place) => place.id === selectedId);
   const { position } = location;
-  const here = position && isInside(info.outline, position, GATE_MARGIN_M) ? position : null;
+  const here = position && isInside(info.outline, position, MAX_OFF_PATH_M) ? position : null;
 
   const moveTo = (focus) => setCamera({ focus, placeId: camera.placeId, moves: camera.moves + 1 });
   const select = (id) => navigation.setParams({ placeId: id ?? undefined });
