@@ -1,0 +1,61 @@
+import { mdiCrosshairsGps, mdiMagnify } from '@mdi/js';
+import { useState } from 'react';
+
+import { mainEntrance } from '../../../../core/placeCategories';
+import { usePlaceSearch } from '../../hooks/usePlaceSearch';
+import { Button } from '../Button';
+import { Field } from '../Field';
+import { PlaceRow } from '../guide/PlaceRow';
+import { Notice } from '../Notice';
+import { ScreenList } from '../ScreenList';
+import { StateCard } from '../StateCard';
+import { Text } from '../Text';
+
+const OBSTACLES = {
+  denied: 'Location is off for this app. Turn it on in Settings, or pick a place near you.',
+  outside: 'You are outside the park, so pick a place to start from.',
+  locating: 'Finding your location… You can pick a place instead.',
+};
+
+function entranceFirst(places) {
+  const entrance = mainEntrance(places);
+  return entrance ? [entrance, ...places.filter((place) => place !== entrance)] : places;
+}
+
+/** Asks where the guest is. `start` is useStartingPoint's result. */
+export function StartPicker({ places, start }) {
+  const [text, setText] = useState('');
+  const matches = usePlaceSearch(places, text);
+  return (
+    <ScreenList
+      data={text.trim() ? matches : entranceFirst(places)}
+      renderItem={({ item }) => <PlaceRow place={item} onPress={() => start.choose(item)} />}
+      header={
+        <>
+          <Text variant="title" heading>
+            Choose a starting place
+          </Text>
+          {start.obstacle ? (
+            <Notice text={OBSTACLES[start.obstacle]} />
+          ) : (
+            <Button
+              title="Use my location"
+              icon={mdiCrosshairsGps}
+              onPress={() => start.choose(null)}
+            />
+          )}
+          <Field
+            hideLabel
+            label="Search for a starting place"
+            placeholder="Search for a place near you"
+            icon={mdiMagnify}
+            value={text}
+            onChangeText={setText}
+            autoCorrect={false}
+          />
+        </>
+      }
+      empty={<StateCard icon={mdiMagnify} message="No place matches. Try another name." />}
+    />
+  );
+}
