@@ -8,10 +8,8 @@ import { useNearestPlaces } from '../../hooks/useNearestPlaces';
 import { useWaits } from '../../hooks/useWaits';
 import { straightLineText, walkText } from '../../utils/walkText';
 import { ChipChoice } from '../ChipChoice';
-import { Column } from '../Column';
 import { PlaceRow } from '../guide/PlaceRow';
-import { IconButton } from '../IconButton';
-import { Row } from '../Row';
+import { Icon } from '../Icon';
 import { ScreenList } from '../ScreenList';
 import { StateCard } from '../StateCard';
 import { WalkOptions } from './WalkOptions';
@@ -29,30 +27,17 @@ export function NearList({ places, start, stepFree }) {
   const { waitOf } = useWaits();
   const [kind, setKind] = useState(EVERYTHING.value);
   const nearest = useNearestPlaces(places, start, stepFree);
+  const from = start.place && { from: start.place.id };
   const isWanted = ({ place }) => [EVERYTHING.value, place.type, place.category].includes(kind);
 
   const renderItem = ({ item: { place, metres, walkable } }) => (
-    <Row gap="sm">
-      <Column grow>
-        <PlaceRow
-          place={place}
-          wait={waitOf(place)}
-          detail={walkable ? walkText(metres) : straightLineText(metres)}
-          onPress={() => navigation.navigate('Place', { id: place.id })}
-        />
-      </Column>
-      <IconButton
-        label={`Directions to ${place.name}`}
-        icon={mdiDirections}
-        tone="orange"
-        onPress={() =>
-          navigation.navigate('Directions', {
-            to: place.id,
-            ...(start.place && { from: start.place.id }),
-          })
-        }
-      />
-    </Row>
+    <PlaceRow
+      place={place}
+      wait={waitOf(place)}
+      detail={walkable ? walkText(metres) : straightLineText(metres)}
+      trailing={<Icon path={mdiDirections} color="orangeInk" />}
+      onPress={() => navigation.navigate('Directions', { to: place.id, ...from })}
+    />
   );
 
   return (

@@ -1,9 +1,10 @@
-import { mdiMapMarkerOffOutline } from '@mdi/js';
-import { useRoute } from '@react-navigation/native';
+import { mdiInformationOutline, mdiMapMarkerOffOutline } from '@mdi/js';
+import { useNavigation, useRoute } from '@react-navigation/native';
 
 import { StartPicker } from '../../components/directions/StartPicker';
 import { WalkView } from '../../components/directions/WalkView';
 import { WithParkPlaces } from '../../components/directions/WithParkPlaces';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { StateCard } from '../../components/StateCard';
 import { useOpenTab } from '../../hooks/useOpenTab';
@@ -26,8 +27,16 @@ function UnknownPlace() {
 
 function Directions({ info, places, stepFree, to, fromId }) {
   const start = useStartingPoint(info, places, fromId);
+  const navigation = useNavigation();
+  const about = (
+    <IconButton
+      label={`About ${to.name}`}
+      icon={mdiInformationOutline}
+      onPress={() => navigation.navigate('Place', { id: to.id })}
+    />
+  );
   return (
-    <Screen title={TITLE} subtitle={`To ${to.name}`} scroll={false}>
+    <Screen title={TITLE} subtitle={`To ${to.name}`} trailing={about} scroll={false}>
       {start.asking ? (
         <StartPicker places={places.filter((place) => place !== to)} start={start} />
       ) : (
