@@ -8,14 +8,26 @@ const { server, newPhone } = await openPark();
 const read = async (list) => (await fetch(`${server.url}/api/${list}`)).json();
 
 test("Home shows today's hours, waits, shows and a sign-in prompt to a visitor", async (t) => {
+  const rides = (await read('places')).filter(({ type }) => type === 'ride').slice(0, 4);
+  const waits = [40, 10, 0, 25].map((minutes, index) => ({
+    placeId: rides[index].id,
+    status: 'open',
+    minutes,
+  }));
+  await server.operator.post('/operator/wait-times', waits).expect(200);
   const page = await (await newPhone(t)).open('/');
   await see(page, '09:30–21:00');
   await see(page, 'Open now');
   await see(page, 'Shortest waits');
+  await see(page, 'Next shows');
   await shot(page, 'home');
   await (await see(page, 'Sign in to keep your tickets')).scrollIntoViewIfNeeded();
   await shot(page, 'home-foot');
-  assert.equal(await page.getByTestId('place-row').count(), 3);
+  const rows = await page.getByTestId('place-row').allInnerTexts();
+  assert.deepEqual(
+    rows.map((row) => /(\d+) min/.exec(row)[1]),
+    ['0', '10', '25'],
+  );
 });
 
 test('a news item opens from the banner and leads to its place', async (t) => {
