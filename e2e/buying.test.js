@@ -52,7 +52,10 @@ test('acceptance 2: a visitor signs in at checkout and gets two distinct tickets
   await see(list, 'Grace');
   const codes = [];
   for (const { id } of tickets) codes.push(await scanScreen(await phone.open(`/tickets/${id}`)));
-  assert.deepEqual(codes, tickets.map((ticket) => ticket.qrPayload));
+  assert.deepEqual(
+    codes,
+    tickets.map((ticket) => ticket.qrPayload),
+  );
   assert.notEqual(codes[0], codes[1]);
 });
 
@@ -79,6 +82,10 @@ async function buyThenEnterOffline(t, park, total) {
   await press(page, 'Approve payment');
   await see(page, 'You are booked');
   const { tickets } = await assertHolds(guest, ['paid'], 2);
+  await page.waitForFunction(
+    (payload) => Object.values(localStorage).join().includes(payload),
+    tickets[0].qrPayload,
+  );
   await phone.goOffline();
 
   const code = await scanScreen(await phone.open(`/tickets/${tickets[0].id}`));
