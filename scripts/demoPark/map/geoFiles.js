@@ -1,0 +1,33 @@
+// The only place where degrees and the generator's metres meet.
+import { readFile, writeFile } from 'node:fs/promises';
+import { parse } from 'csv-parse/sync';
+import { toGeoJson } from './shapes.js';
+
+const ORIGIN = { lat: 52.62, lng: 1.05 };
+const METRES_PER_LAT = 111195;
+const METRES_PER_LNG = METRES_PER_LAT * Math.cos((ORIGIN.lat * Math.PI) / 180);
+
+export async function readPlaces(file) {
+  return parse(await readFile(file), { columns: true, bom: true }).map((row) => ({
+    ...row,
+    at: [(row.lng - ORIGIN.lng) * METRES_PER_LNG, (row.lat - ORIGIN.lat) * METRES_PER_LAT],
+  }));
+}
+
+function toDegrees(coordinates) {
+  if (Array.isArray(coordinates[0])) return coordinates.map(toDegrees);
+  const [x, y] = coordinates;
+  return [ORIGIN.lng + x / METRES_PER_LNG, ORIGIN.lat + y / METRES_PER_LAT].map((degrees) =>
+    Number(degrees.toFixed(6)),
+  );
+}
+
+/** Writes one feature a line, so that a change to the map reads as a short diff. */
+export async function writeMap(file, features) {
+  const rows = features.map(({ shape, tags }) => {
+    const { type, coordinates } = toGeoJson(shape);
+    const geometry = { type, coordinates: toDegrees(coordinates) };
+    return JSON.stringify({ type: 'Feature', properties: tags, geometry });
+  });
+  await writeFile(file, `{"type":"FeatureCollection","features":[\n${rows.join(',\n')}\n]}\n`);
+}
