@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { createPlaceSearch } from '../../../core/search';
 
@@ -8,12 +8,12 @@ const INDEX_AFTER_MS = 500;
 /** The places that match `text`, best first, or all of them. Keep `places` the same between renders. */
 export function usePlaceSearch(places, text) {
   const search = useMemo(() => createPlaceSearch(places ?? []), [places]);
-  const query = useDeferredValue(text);
 
   useEffect(() => {
     const timer = setTimeout(search.prepare, INDEX_AFTER_MS);
     return () => clearTimeout(timer);
   }, [search]);
 
-  return useMemo(() => search(query), [search, query]);
+  // Not deferred: FlashList changes its layouts as it renders, so that render must not be paused.
+  return useMemo(() => search(text), [search, text]);
 }

@@ -15,7 +15,6 @@ import { WaitBadge } from './WaitBadge';
  */
 export function PlaceRow({ place, wait, detail, trailing, onPress }) {
   const stale = Boolean(wait?.stale);
-  const note = [detail, stale && 'may be out of date'].filter(Boolean).join(' · ');
   return (
     <Card onPress={onPress} testID="place-row" style={[styles.row, stale && styles.stale]}>
       <PlacePicture place={place} style={[styles.picture, stale && styles.faded]} />
@@ -30,12 +29,17 @@ export function PlaceRow({ place, wait, detail, trailing, onPress }) {
         </Column>
         <Row wrap gap="sm" style={styles.status}>
           {wait && <WaitBadge wait={wait} />}
-          {Boolean(note) && (
+          {Boolean(detail) && (
             <Text variant="small" color="muted" style={styles.note}>
-              {note}
+              {detail}
             </Text>
           )}
         </Row>
+        {stale && (
+          <Text variant="small" color="muted">
+            This wait may be out of date
+          </Text>
+        )}
       </Column>
       {trailing}
     </Card>
