@@ -8,7 +8,11 @@ export async function readLedger(url) {
   try {
     const session = client.startSession({ snapshot: true });
     const all = (name) => client.db().collection(name).find({}, { session }).toArray();
-    return { orders: await all('orders'), tickets: await all('tickets'), days: await all('salesdays') };
+    return {
+      orders: await all('orders'),
+      tickets: await all('tickets'),
+      days: await all('salesdays'),
+    };
   } finally {
     await client.close();
   }
