@@ -3,7 +3,7 @@ import { colors, tones } from '../../theme';
 import { mapColors } from '../../theme/map';
 
 /** With this few places on the map, each gets its pin at every zoom. */
-const FEW_PLACES = 45;
+export const FEW_PLACES = 45;
 const TYPE_ORDER = ['ride', 'show', 'dining', 'service', 'shop'];
 const WAIT_WORDS = { closed: 'Closed', delayed: 'Delayed', vqOnly: 'Virtual' };
 /** The pictures in assets/pins have three pixels to a point. */
@@ -90,7 +90,8 @@ const nameLayer = (id, fonts, offset, rest) => ({
     'text-size': 12,
     'text-max-width': 8,
     'text-variable-anchor': ['bottom', 'top', 'left', 'right'],
-    'text-radial-offset': offset,
+    'text-radial-offset': ['case', ['==', ['get', 'tag'], ''], offset, offset + 0.3],
+    'text-padding': 0,
     'text-justify': 'auto',
     'symbol-sort-key': ['get', 'rank'],
   },

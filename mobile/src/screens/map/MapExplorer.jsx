@@ -10,7 +10,7 @@ import { MAX_OFF_PATH_M } from '../../../../core/router';
 import { Button } from '../../components/Button';
 import { ChipChoice } from '../../components/ChipChoice';
 import { IconButton } from '../../components/IconButton';
-import { isMapped } from '../../components/map/overlays';
+import { FEW_PLACES, isMapped } from '../../components/map/overlays';
 import { ParkMap } from '../../components/map/ParkMap';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
@@ -25,6 +25,15 @@ import { PlaceSheet } from './PlaceSheet';
 /** The search box and the filters, at the usual size of text. */
 const CONTROLS_HEIGHT = 118;
 const SHEET_HEIGHT = 190;
+
+/** Two corners around the middle three fifths of the places: car parks and woods stay off screen. */
+function busiestPart(places) {
+  const mapped = places.filter(isMapped);
+  if (mapped.length < FEW_PLACES) return null;
+  const at = (axis, share) =>
+    mapped.map((place) => place[axis]).sort((a, b) => a - b)[Math.floor(mapped.length * share)];
+  return [0.2, 0.8].map((share) => ({ lng: at('lng', share), lat: at('lat', share) }));
+}
 
 function locationNote({ status, position }, here) {
   if (status === 'denied')
@@ -42,7 +51,7 @@ export function MapExplorer({ info, places, selectedId }) {
   const [locating, setLocating] = useState(false);
   const location = usePosition(locating);
   // `toGuest` waits for a position. `moves` makes the same view move the map again.
-  const [camera, setCamera] = useState({ moves: 0 });
+  const [camera, setCamera] = useState(() => ({ focus: busiestPart(places), moves: 0 }));
 
   const mapped = useMemo(() => places.filter(isMapped), [places]);
   const shown = useMemo(

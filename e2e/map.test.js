@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { openPark } from './support/park.js';
+import { press, see, shot } from './support/phone.js';
+
+const { server, newPhone } = await openPark();
+const places = await (await fetch(`${server.url}/api/places`)).json();
+
+/** The features of a layer, once the map has come to rest with some of them drawn. */
+async function drawn(page, layer) {
+  const found = await page.waitForFunction((id) => {
+    const map = globalThis.document.querySelector('canvas')?.map;
+    if (!map?.getLayer(id) || !map.loaded() || map.isMoving()) return null;
+    const features = map.queryRenderedFeatures({ layers: [id] });
+    const described = features.map(({ properties, geometry }) => ({
+      ...properties,
+      ...(geometry.type === 'Point' && map.project(geometry.coordinates)),
+    }));
+    return described.length > 0 && described;
+  }, layer);
+  return found.jsonValue();
+}
+
+test('the map draws tiles, pins and labels when first opened offline, asking no other host', async (t) => {
+  const phone = await newPhone(t, { serviceWorkers: 'allow' });
+  const addresses = [];
+  phone.context.on('request', (request) => addresses.push(request.url()));
+  const home = await phone.open('/');
+  await home.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('places')));
+  await phone.goOffline();
+
+  const page = await phone.open('/map');
+  for (const layer of ['buildings', 'paths', 'land-names', 'pins']) await drawn(page, layer);
+  await shot(page, 'map-offline');
+  const elsewhere = addresses.filter(
+    (url) => !url.startsWith('data:') && new URL(url).origin !== server.url,
+  );
+  assert.deepEqual(elsewhere, []);
+});
+
+test('pins show waits and keep apart, and a tap opens the place', async (t) => {
+  const waits = places
+    .filter(({ type }) => type === 'ride')
+    .map(({ id }, index) => ({ placeId: id, status: 'open', minutes: index * 5 }));
+  await server.operator.post('/operator/wait-times', waits).expect(200);
+  const page = await (await newPhone(t)).open('/map');
+  await page.waitForFunction(() => {
+    const map = globalThis.document.querySelector('canvas')?.map;
+    return (
+      map?.getLayer('pins') &&
+      map.queryRenderedFeatures({ layers: ['pins'] }).some((pin) => pin.properties.tag)
+    );
+  });
+  const pins = await drawn(page, 'pins');
+  await shot(page, 'map');
+  for (const a of pins) {
+    for (const b of pins) assert.ok(a.id === b.id || Math.hypot(a.x - b.x, a.y - b.y) > 24);
+  }
+  const pin = pins.find(({ tag }) => tag);
+  await page.touchscreen.tap(pin.x, pin.y);
+  await page.getByRole('heading', { name: pin.name }).waitFor();
+  await drawn(page, 'selected-pin');
+  await shot(page, 'map-sheet');
+  await press(page, 'Details');
+  await page.waitForURL(`/places/${pin.id}`);
+});
+
+test('search finds a place, and one tap finds the toilets nearest to the guest', async (t) => {
+  const toilets = places.findLast(({ category }) => category === 'toilets');
+  const geolocation = { latitude: toilets.lat + 0.0001, longitude: toilets.lng };
+  const page = await (
+    await newPhone(t, { geolocation, permissions: ['geolocation'] })
+  ).open('/map');
+  await page.getByLabel('Search the map').fill('zzzzqq');
+  await see(page, 'Nothing on the map matches');
+  await page.getByLabel('Search the map').fill(places[0].name);
+  await page.getByRole('button', { name: places[0].name }).first().waitFor();
+  await shot(page, 'map-search');
+  await page.getByRole('button', { name: places[0].name }).first().click();
+  assert.equal((await drawn(page, 'selected-pin'))[0].id, places[0].id);
+  await press(page, 'Close');
+
+  await press(page, 'Show where I am');
+  await drawn(page, 'guest');
+  await press(page, 'Toilets', 'radio');
+  await page.getByRole('heading', { name: toilets.name }).waitFor();
+  assert.equal((await drawn(page, 'selected-pin'))[0].id, toilets.id);
+  await shot(page, 'map-toilets');
+});
