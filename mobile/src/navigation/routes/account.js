@@ -1,14 +1,18 @@
+const formScreen = (name) => async () => ({
+  default: (await import('../../screens/account/formScreens'))[name],
+});
+
 export default {
   Me: { title: 'Me', path: 'me', load: () => import('../../screens/account/MeScreen') },
   ChangePassword: {
     title: 'Change password',
     path: 'password',
-    load: () => import('../../screens/account/ChangePasswordScreen'),
+    load: formScreen('ChangePasswordScreen'),
   },
   SignIn: {
     title: 'Sign in',
     path: 'sign-in',
     fullScreen: true,
-    load: () => import('../../screens/account/SignInScreen'),
+    load: formScreen('SignInScreen'),
   },
 };
