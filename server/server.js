@@ -15,8 +15,6 @@ import { runtime } from './lib/runtime.js';
 
 const DRAIN_MS = 10_000;
 
-const load = async (folder) => (await importFolder(new URL(folder, import.meta.url))).flat();
-
 async function readPark(dir) {
   const park = await loadPark(dir).catch((error) => {
     throw error instanceof ParkError ? new SetupError(error.message) : error;
@@ -49,8 +47,11 @@ async function drain(server) {
 export async function startServer(config, extra = {}) {
   const park = await readPark(config.parkDir);
   Object.assign(runtime, { config, park, calendar: createCalendar(park.settings, now()) });
-  const routes = [...(await load('routes/')), ...(extra.routes ?? [])];
-  const jobs = [...(await load('jobs/')), ...(extra.jobs ?? [])];
+  const routes = [
+    ...(await importFolder(import.meta.resolve('./routes/'))),
+    ...(extra.routes ?? []),
+  ];
+  const jobs = [...(await importFolder(import.meta.resolve('./jobs/'))), ...(extra.jobs ?? [])];
 
   let server;
   try {

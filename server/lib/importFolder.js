@@ -1,7 +1,8 @@
 import { readdir } from 'node:fs/promises';
 
-/** The default export of every module in a folder, in the order of their names. */
+/** What the modules in a folder export by default, as one flat list in the order of their names. */
 export async function importFolder(url) {
-  const names = (await readdir(url)).filter((name) => name.endsWith('.js')).sort();
-  return Promise.all(names.map(async (name) => (await import(new URL(name, url))).default));
+  const names = (await readdir(new URL(url))).filter((name) => name.endsWith('.js')).sort();
+  const modules = await Promise.all(names.map((name) => import(new URL(name, url))));
+  return modules.flatMap((module) => module.default);
 }
