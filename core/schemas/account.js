@@ -33,6 +33,18 @@ export const registrationSchema = z.object({
   password: newPasswordSchema,
 });
 
+/** What is left out stays as it is. A new `email` needs `currentPassword`. */
+export const profileChangesSchema = z
+  .object({
+    displayName: displayNameSchema,
+    email: emailSchema,
+    currentPassword: currentPasswordSchema,
+    notifyNews: z.boolean('Use true or false.'),
+    notifyVq: z.boolean('Use true or false.'),
+    pushToken: lineOfText(4096).min(1).nullable(),
+  })
+  .partial();
+
 export const passwordChangeSchema = z.object({
   currentPassword: currentPasswordSchema,
   newPassword: newPasswordSchema,

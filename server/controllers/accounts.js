@@ -1,8 +1,9 @@
-import { notFound } from '../lib/errors.js';
 import { Session } from '../models/Session.js';
 import { User, userRecord } from '../models/User.js';
 import {
+  accountOf,
   changePassword,
+  changeProfile,
   checkCredentials,
   createAccount,
   resetPassword,
@@ -31,8 +32,9 @@ export async function signOut({ sessionId }) {
   await Session.deleteOne({ _id: sessionId });
 }
 
-export async function showProfile({ userId }) {
-  const user = await User.findById(userId).lean();
-  if (!user) throw notFound('account');
+export const showProfile = async ({ userId }) => userRecord(await accountOf(userId));
+
+export async function editProfile({ userId, body: { pushToken, ...changes } }) {
+  const user = await changeProfile(userId, changes);
   return userRecord(user);
 }

@@ -1,6 +1,7 @@
 import {
   passwordChangeSchema,
   passwordResetSchema,
+  profileChangesSchema,
   registrationSchema,
   signInSchema,
 } from '../../core/schemas/account.js';
@@ -51,5 +52,12 @@ export default [
     summary: "The guest's profile",
     access: 'guest',
     handle: accounts.showProfile,
+  },
+  {
+    call: 'PATCH /me',
+    summary: "Change the profile, the notification choices or this device's push token",
+    access: 'guest',
+    body: profileChangesSchema,
+    handle: accounts.editProfile,
   },
 ];

@@ -17,8 +17,15 @@ const BCRYPT_COST = 10;
 // Checked when an address has no account, so that both refusals take the same time.
 const DECOY_HASH = bcrypt.genSaltSync(BCRYPT_COST).padEnd(60, '.');
 const RESET_CODE_MS = HOUR_MS;
+const AS_CHANGED = { returnDocument: 'after', lean: true };
 
 const hashOf = (password) => bcrypt.hash(password, BCRYPT_COST);
+
+export async function accountOf(userId) {
+  const user = await User.findById(userId).lean();
+  if (!user) throw notFound('account');
+  return user;
+}
 
 export async function createAccount({ email, password, displayName }) {
   const passwordHash = await hashOf(password);
@@ -46,24 +53,55 @@ export async function checkCredentials({ email, password }) {
 async function setPassword(filter, password, keep) {
   const update = { passwordHash: await hashOf(password), $unset: { resetCode: '' } };
   return inTransaction(async (session) => {
-    const options = { session, returnDocument: 'after', lean: true };
-    const user = await User.findOneAndUpdate(filter, update, options);
+    const user = await User.findOneAndUpdate(filter, update, { ...AS_CHANGED, session });
     if (user) await Session.deleteMany({ userId: user._id, _id: { $ne: keep } }, { session });
     return user;
   });
 }
 
+// Not a 401, which would sign the app out.
+const wrongPassword = () =>
+  new HttpError(403, 'wrongPassword', 'That is not your current password.', {
+    field: 'currentPassword',
+  });
+
 export async function changePassword({ userId, sessionId }, { currentPassword, newPassword }) {
-  const user = await User.findById(userId).lean();
-  if (!user) throw notFound('account');
+  const user = await accountOf(userId);
   const changed =
     (await passwordMatches(user.email, user, currentPassword)) &&
     (await setPassword({ _id: userId, passwordHash: user.passwordHash }, newPassword, sessionId));
-  // Not a 401, which would sign the app out.
-  if (!changed) {
-    const details = { field: 'currentPassword' };
-    throw new HttpError(403, 'wrongPassword', 'That is not your current password.', details);
+  if (!changed) throw wrongPassword();
+}
+
+/** The address is how an account is recovered, so holding an unlocked phone is not enough. */
+async function changeEmail(user, currentPassword, changes) {
+  if (!currentPassword) {
+    const message = 'Enter your password to change your email.';
+    throw new HttpError(400, 'passwordRequired', message, { field: 'currentPassword' });
   }
+  if (!(await passwordMatches(user.email, user, currentPassword))) throw wrongPassword();
+  const changed = await User.findOneAndUpdate(
+    { _id: user._id, passwordHash: user.passwordHash },
+    { $set: changes, $unset: { resetCode: '' } },
+    AS_CHANGED,
+  ).catch((error) => {
+    if (!isDuplicateKey(error)) throw error;
+    const message = 'That address already has an account.';
+    throw new HttpError(409, 'emailTaken', message, { field: 'email' });
+  });
+  if (!changed) throw wrongPassword();
+  return changed;
+}
+
+/** Makes all of the changes or none, and resolves to the account. */
+export async function changeProfile(userId, { currentPassword, email, ...changes }) {
+  if (email) {
+    const user = await accountOf(userId);
+    if (email !== user.email) return changeEmail(user, currentPassword, { ...changes, email });
+  }
+  const user = await User.findOneAndUpdate({ _id: userId }, { $set: changes }, AS_CHANGED);
+  if (!user) throw notFound('account');
+  return user;
 }
 
 /** A one-time code for guest services to hand over. It replaces any earlier one. */

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { getProfile, postSignOut } from '../api/account';
+import { getProfile, patchProfile, postSignOut } from '../api/account';
 import { httpHooks } from '../api/http';
 import { readSaved, removeSaved, save } from '../device/storage';
 import { tokenVault } from '../device/tokenVault';
@@ -56,7 +56,26 @@ export async function keepProfile(user) {
 }
 
 export async function refreshProfile() {
-  if (await httpHooks.token()) await getProfile().then(keepProfile, ignore);
+  if (!(await httpHooks.token())) return;
+  const asked = useSession.getState().user;
+  const user = await getProfile().catch(ignore);
+  // A change that was saved meanwhile is newer than this reply.
+  if (user && useSession.getState().user === asked) await keepProfile(user);
+}
+
+let lastUpdate = Promise.resolve();
+
+/**
+ * Sends changes to `PATCH /me`, and keeps the reply. Calls go one at a time, so that an older reply
+ * never undoes a newer change. Rejects with the server's refusal.
+ */
+export function updateProfile(changes) {
+  const askedBy = useSession.getState().user?.id;
+  const update = lastUpdate.then(async () => {
+    if (useSession.getState().user?.id === askedBy) await keepProfile(await patchProfile(changes));
+  });
+  lastUpdate = update.catch(ignore);
+  return update;
 }
 
 /** Takes the server's `{token, user}`, and removes what any other account left on this phone. */
