@@ -35,7 +35,7 @@ function addKeyCommands(operator, { show }) {
     .action(() => show(text.keyLine, 'GET /keys'));
   keys
     .command('create <scope> <name>')
-    .description('create a key for gate, waits, camera, payments or support')
+    .description('create a key for gate, queue, waits, camera, payments or support')
     .action((scope, name) => show(text.newKeyLines, 'POST /keys', { body: { scope, name } }));
   keys
     .command('revoke <id>')
@@ -129,13 +129,37 @@ function addGateCommands(operator, { ask, print, show, download }) {
     .action((query) => show(text.incidentLine, 'GET /gate-incidents', { query }));
 }
 
+const slotLine = ({ id, start, end, capacity }) => `${id}  ${start} to ${end}  ${capacity} places`;
+
+function addQueueCommands(operator, { ask, print, show }) {
+  operator
+    .command('add-slot <placeId> <start> <end> <capacity>')
+    .description("add a slot to a ride's virtual queue, between two ISO 8601 instants")
+    .action((placeId, start, end, capacity) =>
+      show(slotLine, 'POST /slots', { body: { placeId, start, end, capacity: Number(capacity) } }),
+    );
+  operator
+    .command('ride-scan <code>')
+    .description('redeem a reservation by the QR payload or typed code of a ticket')
+    .requiredOption('--place <id>', 'the ride')
+    .action(async (qrPayload, { place: placeId }) => {
+      const body = { qrPayload, placeId, scanId: randomUUID() };
+      const scan = await ask('POST /ride-scans', { body });
+      print(scan, ({ result, start }) =>
+        result === 'tooEarly' ? `tooEarly  from ${start}` : result,
+      );
+      if (scan.result !== 'redeemed') process.exitCode = 2;
+    });
+}
+
 export default (program) => {
   const local = `http://127.0.0.1:${process.env.PORT || 4000}`;
   const operator = program
     .command('operator')
-    .description('run support, gate and key commands on a server, with the key in OPERATOR_KEY')
+    .description('run staff commands on a server, with the key in OPERATOR_KEY')
     .addOption(new Option('--url <address>', "the server's address").env('API_URL').default(local))
     .option('--json', "print the server's reply as JSON");
   const client = clientOf(operator);
-  for (const add of [addSupportCommands, addGateCommands, addKeyCommands]) add(operator, client);
+  const families = [addSupportCommands, addGateCommands, addQueueCommands, addKeyCommands];
+  for (const add of families) add(operator, client);
 };

@@ -25,7 +25,7 @@ export const dayQuerySchema = z.object({ date: dateSchema.optional() });
 
 export const newKeySchema = z.object({
   name: lineOfText(60).min(1, 'Name the key.'),
-  scope: z.enum(['gate', 'waits', 'camera', 'payments', 'support']),
+  scope: z.enum(['gate', 'queue', 'waits', 'camera', 'payments', 'support']),
 });
 
 export const orderSearchSchema = z.object({

@@ -5,7 +5,10 @@ import { HttpError, notFound } from '../../lib/errors.js';
 import { runtime, today } from '../../lib/runtime.js';
 import { Ticket } from '../../models/Ticket.js';
 import { User } from '../../models/User.js';
+import { leaveGroups } from '../groups.js';
+import { takeTurn } from '../parties.js';
 import { isValidOn } from '../products.js';
+import { leaveReservations } from '../reservations.js';
 import { codesFor } from '../tickets.js';
 
 const isTooLate = ({ visitDate }) => now() >= (runtime.calendar.span(visitDate)?.closes ?? 0);
@@ -60,6 +63,9 @@ async function undo(order, { ticketIds }, session) {
   if (chosen.length === 0) return null;
   const ids = chosen.map(({ _id }) => _id);
   await Ticket.updateMany({ _id: ids }, { status: 'refunded', revoked: true }, { session });
+  await takeTurn([order.userId], session);
+  await leaveGroups(ids, session);
+  await leaveReservations(ids, session);
   return {
     amountMinor: chosen.reduce((sum, { priceMinor }) => sum + priceMinor, 0),
     whole: chosen.length === standing.length,

@@ -1,0 +1,30 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+/**
+ * Returns `ask(key, request)`, which collects the requests for a key over `waitMs` and hands them to
+ * `serve(key, calls)` together. A key has one batch under way at a time. Each call is
+ * `{request, resolve, reject}`; if `serve` fails, so do the calls that it has not answered.
+ */
+export function gather(waitMs, serve) {
+  const lines = new Map();
+
+  async function drain(key, line) {
+    while (line.length > 0) {
+      await sleep(waitMs);
+      const calls = line.splice(0);
+      await serve(key, calls).catch((error) => calls.forEach(({ reject }) => reject(error)));
+    }
+    lines.delete(key);
+  }
+
+  return (key, request) =>
+    new Promise((resolve, reject) => {
+      const call = { request, resolve, reject };
+      if (lines.has(key)) {
+        lines.get(key).push(call);
+      } else {
+        lines.set(key, [call]);
+        drain(key, lines.get(key));
+      }
+    });
+}
