@@ -5,6 +5,8 @@ const { withSentry } = require('@sentry/react-native/expo');
  * So it is added only where a project is named. Crashes are reported without it.
  */
 module.exports = (config) => {
-  const { SENTRY_ORG: organization, SENTRY_PROJECT: project, SENTRY_URL: url } = process.env;
-  return organization && project ? withSentry(config, { organization, project, url }) : config;
+  const organization = process.env.SENTRY_ORG;
+  const project = process.env.SENTRY_PROJECT;
+  if (!organization || !project) return config;
+  return withSentry(config, { organization, project, url: process.env.SENTRY_URL });
 };
