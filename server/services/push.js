@@ -1,0 +1,31 @@
+import { inTransaction } from '../lib/transaction.js';
+import { InboxMessage } from '../models/InboxMessage.js';
+import { Session } from '../models/Session.js';
+
+const NO_TOKEN = { $unset: { pushToken: '' } };
+
+/**
+ * Keeps a push token with the caller's session, or drops it when given null. A phone that signed out
+ * with no signal leaves its old session behind, so the token is taken from whichever session has it.
+ */
+export async function keepPushToken({ userId, sessionId }, pushToken) {
+  const mine = { _id: sessionId, userId };
+  await inTransaction(async (session) => {
+    if (pushToken) {
+      await Session.updateOne({ pushToken, _id: { $ne: sessionId } }, NO_TOKEN, { session });
+    }
+    await Session.updateOne(mine, pushToken ? { pushToken } : NO_TOKEN, { session });
+  });
+}
+
+/** The `pushToken` of the User record: that of the calling device, or null. */
+export async function pushTokenOf({ sessionId }) {
+  const found = await Session.findById(sessionId, 'pushToken').lean();
+  return found?.pushToken ?? null;
+}
+
+/** Removes a guest's push tokens and waiting messages, inside account deletion's transaction. */
+export async function forgetNotificationsOf(userId, session) {
+  await Session.updateMany({ userId }, NO_TOKEN, { session });
+  await InboxMessage.deleteMany({ userId }, { session });
+}
