@@ -9,6 +9,7 @@ import {
   resetPassword,
   wrongCredentials,
 } from '../services/accounts.js';
+import { keepPushToken, pushTokenOf } from '../services/push.js';
 import { openSession } from '../services/sessions.js';
 
 async function signedIn(user) {
@@ -17,7 +18,7 @@ async function signedIn(user) {
   if (!(await User.exists({ _id: user._id, passwordHash: user.passwordHash }))) {
     throw wrongCredentials();
   }
-  return { token, user: userRecord(user) };
+  return { token, user: { ...userRecord(user), pushToken: null } };
 }
 
 export const register = async ({ body }) => signedIn(await createAccount(body));
@@ -32,9 +33,15 @@ export async function signOut({ sessionId }) {
   await Session.deleteOne({ _id: sessionId });
 }
 
-export const showProfile = async ({ userId }) => userRecord(await accountOf(userId));
+const profileOf = async (user, caller) => ({
+  ...userRecord(user),
+  pushToken: await pushTokenOf(caller),
+});
 
-export async function editProfile({ userId, body: { pushToken, ...changes } }) {
-  const user = await changeProfile(userId, changes);
-  return userRecord(user);
+export const showProfile = async (caller) => profileOf(await accountOf(caller.userId), caller);
+
+export async function editProfile({ body: { pushToken, ...changes }, ...caller }) {
+  const user = await changeProfile(caller.userId, changes);
+  if (pushToken !== undefined) await keepPushToken(caller, pushToken);
+  return profileOf(user, caller);
 }

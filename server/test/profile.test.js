@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 
 import { parkFolder } from '../../park/test/support/parks.js';
-import { PASSWORD } from './support/client.js';
+import { callerAt, PASSWORD } from './support/client.js';
 import { atOnce, bodyOf, refused } from './support/sales.js';
 import { startTestServer } from './support/servers.js';
 
@@ -74,4 +74,13 @@ test('guessing the password through an email change is limited', async () => {
   const guess = (currentPassword) => edit({ email: `new.${guest.email}`, currentPassword });
   await atOnce(10, (index) => guess(`guess ${index}`));
   await refused(guess(PASSWORD), 429, 'tooManyAttempts');
+});
+
+test('a push token belongs to the device that sent it, until it is cleared', async () => {
+  const tablet = callerAt(server.url, (await bodyOf(signIn(guest.email))).token);
+  assert.equal((await bodyOf(edit({ pushToken: 'phone-token' }))).pushToken, 'phone-token');
+  assert.equal((await bodyOf(edit({ notifyNews: false }))).pushToken, 'phone-token');
+  assert.equal((await bodyOf(tablet.get('/me'))).pushToken, null);
+  await edit({ pushToken: null }).expect(200);
+  await assertUnchanged();
 });
