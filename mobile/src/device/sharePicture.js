@@ -1,10 +1,7 @@
-import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { fileFromBase64, shareFile } from './files';
 
 /** Opens the share sheet with a PNG, given in base64. */
 export async function sharePicture({ base64, fileName, title }) {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
-  file.write(base64, { encoding: 'base64' });
-  await shareAsync(file.uri, { mimeType: 'image/png', UTI: 'public.png', dialogTitle: title });
+  const about = { fileName, title, contentType: 'image/png' };
+  await shareFile(fileFromBase64(base64, about), about);
 }
