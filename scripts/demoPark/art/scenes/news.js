@@ -20,11 +20,11 @@ import {
   WHITE,
   WOOD,
 } from '../colours.js';
-import { rider } from '../figures.js';
+import { rider, riders } from '../figures.js';
 import { mug, plate, scone, teapot, whip } from '../food.js';
-import { clockwork, cove, farm, harbour, woods } from '../lands.js';
+import { clockwork, cove, farm, harbour, peak, woods } from '../lands.js';
 import { fern, firework, flower, sparkle, surf } from '../nature.js';
-import { balloon, bunting, cog, hayBale, heart } from '../props.js';
+import { balloon, bunting, camera, cog, hayBale, heart, snapshot } from '../props.js';
 import {
   at,
   beads,
@@ -119,6 +119,12 @@ export default {
     counter(TEAL),
     at(-100, -170, 1.05, teapot(RED)),
     at(170, -172, 1, plate(100), at(0, -4, 1.2, scone())),
+  ),
+  'news-photo-pass': peak.dusk(
+    tilt(-180, -310, -14, snapshot(at(0, 50, 1.7, rider(1)))),
+    tilt(180, -310, 12, snapshot(at(0, 44, 1.2, riders(2, 54, 3)))),
+    at(0, -170, 0.95, camera()),
+    sparkle(0, -424, 34, WHITE),
   ),
   'news-little-ones': farm.dusk(
     [
