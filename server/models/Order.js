@@ -41,6 +41,8 @@ export const Order = defineModel(
     kind: { type: String, required: true },
     reference: { type: String, required: true },
     visitDate: { type: String, required: true },
+    /** For a photo pass, the last date that it covers. */
+    validTo: String,
     lines: [line],
     /** How much of the day's capacity it takes while it is pending, and at the moment it is paid. */
     places: { type: Number, required: true },
@@ -54,6 +56,10 @@ export const Order = defineModel(
     refunds: [refund],
     createdAt: { type: Date, required: true },
     paidAt: Date,
+    /** For prints, when the park made them. */
+    madeAt: Date,
+    /** Why a paid order can no longer be delivered, so that all of it is due a refund. */
+    dueBack: String,
   },
   [
     [{ userId: 1, createdAt: -1 }],
@@ -63,10 +69,25 @@ export const Order = defineModel(
     [{ userId: 1, status: 1 }, only({ status: 'pending' })],
     [{ 'charges.chargeId': 1 }, only({ 'charges.chargeId': { $exists: true } }, { unique: true })],
     [{ 'charges.status': 1 }, only({ 'charges.status': 'refundDue' })],
+    [{ dueBack: 1 }, { sparse: true }],
+    [{ madeAt: 1, paidAt: 1, _id: 1 }, only({ kind: 'print', status: 'paid' })],
     [{ 'charges.at': 1 }, { sparse: true }],
     [{ 'refunds.at': 1 }, { sparse: true }],
   ],
 );
+
+/** An order's charges, where the one that paid shows as `refundDue` while the order is due back. */
+export const chargesOf = ({ charges, dueBack }) =>
+  charges.map((each) =>
+    dueBack && each.status === 'applied' ? { ...each, status: 'refundDue', reason: dueBack } : each,
+  );
+
+/** `waiting`, `made` or `cancelled` for prints that were paid for, and otherwise undefined. */
+export function printStatusOf({ kind, paidAt, madeAt, status, dueBack }) {
+  if (kind !== 'print' || !paidAt) return undefined;
+  if (madeAt) return 'made';
+  return status === 'refunded' || dueBack ? 'cancelled' : 'waiting';
+}
 
 export const orderRecord = (order) => ({
   id: order._id,
@@ -74,6 +95,8 @@ export const orderRecord = (order) => ({
   kind: order.kind,
   reference: order.reference,
   visitDate: order.visitDate,
+  validTo: order.validTo,
+  printStatus: printStatusOf(order),
   lines: order.lines,
   totalMinor: order.totalMinor,
   currency: order.currency,
@@ -82,7 +105,7 @@ export const orderRecord = (order) => ({
   failureReason: order.failureReason,
   holdEndsAt: order.holdEndsAt,
   refunds: order.refunds,
-  refundDueMinor: order.charges
+  refundDueMinor: chargesOf(order)
     .filter(({ status, currency }) => status === 'refundDue' && currency === order.currency)
     .reduce((sum, { amountMinor }) => sum + amountMinor, 0),
   createdAt: order.createdAt,

@@ -20,10 +20,9 @@ const countOf = (lines) => lines.reduce((sum, { qty }) => sum + qty, 0);
 /** The lines, each with its `product`, once they are known to make up one order. */
 function withProducts(asked) {
   const refusal = (code, message) => new HttpError(400, code, message, { field: 'lines' });
-  const notOnSale = () => refusal('unknownProduct', 'That is not on sale.');
   const lines = asked.map((line) => ({ ...line, product: productById(line.productId) }));
   for (const { product } of lines) {
-    if (!product) throw notOnSale();
+    if (!product) throw refusal('unknownProduct', 'That is not on sale.');
     if (product.kind !== lines[0].product.kind) {
       throw refusal('mixedKinds', 'Tickets, photo passes and prints are ordered separately.');
     }
@@ -31,14 +30,13 @@ function withProducts(asked) {
       throw refusal('overLimit', `${product.name}: an order holds up to ${product.maxPerOrder}.`);
     }
   }
-  if (!ORDER_KINDS[lines[0].product.kind]) throw notOnSale();
   return lines;
 }
 
 async function draftOrder(userId, { visitDate, lines: asked, expectedTotalMinor }) {
   const chosen = withProducts(asked);
   const { kind } = chosen[0].product;
-  await ORDER_KINDS[kind].check({ userId, visitDate, lines: chosen });
+  const terms = await ORDER_KINDS[kind].check({ userId, visitDate, lines: chosen });
   const lines = chosen.map(({ product: { name, priceMinor }, ...line }) => ({
     ...line,
     name,
@@ -55,6 +53,7 @@ async function draftOrder(userId, { visitDate, lines: asked, expectedTotalMinor 
     userId,
     kind,
     visitDate,
+    ...terms,
     lines,
     places: ORDER_KINDS[kind].takesPlaces ? countOf(lines) : 0,
     totalMinor,

@@ -7,13 +7,14 @@ import { makeRoom } from './holds.js';
 import { ORDER_KINDS } from './orderKinds/index.js';
 
 /** Why a charge cannot pay for its order, leaving aside whether there is room. */
-function obstacleTo(order, charge) {
+async function obstacleTo(order, charge, session) {
   if (order.paidAt) return 'duplicateCharge';
   if (charge.amountMinor !== order.totalMinor || charge.currency !== order.currency) {
     return 'wrongAmount';
   }
   if (!order.userId) return 'accountDeleted';
-  return ORDER_KINDS[order.kind].isTooLate?.(order) ? 'datePassed' : null;
+  const kind = ORDER_KINDS[order.kind];
+  return kind.isTooLate?.(order) ? 'datePassed' : kind.obstacleTo?.(order, session);
 }
 
 const saved = (order, update, session) =>
@@ -44,7 +45,7 @@ async function settle(filter, charge, session, places) {
   if (!order) throw notFound('order');
   if (order.charges.some(({ chargeId }) => chargeId === charge.chargeId)) return { order };
 
-  const obstacle = obstacleTo(order, charge);
+  const obstacle = await obstacleTo(order, charge, session);
   const holding = order.status === 'pending';
   if (holding && !obstacle) return pay(order, charge, session);
   if (!holding && obstacle) return oweBack(order, charge, obstacle, session);

@@ -1,7 +1,7 @@
 import { now } from '../lib/clock.js';
 import { HttpError, notFound } from '../lib/errors.js';
 import { inTransaction } from '../lib/transaction.js';
-import { Order } from '../models/Order.js';
+import { chargesOf, Order } from '../models/Order.js';
 import { writeAudit } from './audit.js';
 import { withPlaces } from './capacity.js';
 import { ORDER_KINDS } from './orderKinds/index.js';
@@ -20,7 +20,8 @@ export const refundOrder = (operator, { _id, visitDate }, request) =>
     const details = { amountMinor, chargeId, ticketIds };
     const update = {
       status: undone.whole ? 'refunded' : 'paid',
-      $push: { refunds: { ...details, reason: 'requested', at: now() } },
+      $push: { refunds: { ...details, reason: order.dueBack ?? 'requested', at: now() } },
+      $unset: { dueBack: '' },
     };
     await Order.updateOne({ _id }, update, { session });
     await writeAudit(operator, { action: 'order.refund', subject: _id, details }, session);
@@ -34,15 +35,16 @@ const chargeRecord = (order, charge) => ({
 
 /** The charges that bought nothing and have not been returned, oldest first. */
 export async function chargesDue() {
-  const orders = await Order.collection.find({ 'charges.status': 'refundDue' }).toArray();
+  const due = [{ 'charges.status': 'refundDue' }, { dueBack: { $exists: true } }];
+  const orders = await Order.collection.find({ $or: due }).toArray();
   return orders
-    .flatMap((order) => order.charges.map((charge) => chargeRecord(order, charge)))
+    .flatMap((order) => chargesOf(order).map((charge) => chargeRecord(order, charge)))
     .filter(({ status }) => status === 'refundDue')
     .sort((a, b) => a.at - b.at);
 }
 
-/** Records that such a charge went back. The order's status and tickets stay as they are. */
-export const refundCharge = (operator, chargeId) =>
+/** The order's status and tickets stay as they are. */
+const refundUnusedCharge = (operator, chargeId) =>
   inTransaction(async (session) => {
     const filter = { 'charges.chargeId': chargeId };
     const order = await Order.collection.findOne(filter, { session });
@@ -62,3 +64,16 @@ export const refundCharge = (operator, chargeId) =>
     }
     return chargeRecord(order, { ...charge, status: 'refunded' });
   });
+
+/** Records that such a charge went back. One that paid for a cancelled order refunds that order. */
+export async function refundCharge(operator, chargeId) {
+  const order = await Order.collection.findOne({ 'charges.chargeId': chargeId });
+  const charge = order?.charges.find((each) => each.chargeId === chargeId);
+  const reason =
+    order?.dueBack ?? order?.refunds.find((each) => each.chargeId === chargeId)?.reason;
+  if (charge?.status !== 'applied' || (reason ?? 'requested') === 'requested') {
+    return refundUnusedCharge(operator, chargeId);
+  }
+  await refundOrder(operator, order, {});
+  return chargeRecord(order, { ...charge, status: 'refunded', reason });
+}

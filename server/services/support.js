@@ -2,7 +2,7 @@ import { LAST_ISSUE, ORDER_REFERENCE } from '../../core/ticketCodes.js';
 import { HttpError, notFound } from '../lib/errors.js';
 import { today } from '../lib/runtime.js';
 import { inTransaction } from '../lib/transaction.js';
-import { orderRecord } from '../models/Order.js';
+import { chargesOf, orderRecord } from '../models/Order.js';
 import { Ticket, ticketRecord } from '../models/Ticket.js';
 import { User } from '../models/User.js';
 import { writeAudit } from './audit.js';
@@ -38,7 +38,7 @@ export async function supportRecords(orders) {
     ...orderRecord(order),
     email: buyer?.email,
     displayName: buyer?.displayName,
-    charges: order.charges,
+    charges: chargesOf(order),
     tickets: tickets.filter(({ orderId }) => orderId === order._id),
   }));
 }

@@ -1,0 +1,69 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import mongoose from 'mongoose';
+import sharp from 'sharp';
+
+import { runFfmpeg } from '../../lib/media/ffmpeg.js';
+import { scratchDir } from './database.js';
+import { bodyOf, buy } from './sales.js';
+import { TEST_NOW } from './servers.js';
+
+/** A picture of one colour. Another colour gives other bytes. */
+export const samplePhoto = ({ width = 1200, height = 800, colour = '#4a90c2', format } = {}) =>
+  sharp({ create: { width, height, channels: 3, background: colour } })
+    .toFormat(format ?? 'jpeg')
+    .toBuffer();
+
+/** An MP4 of one colour. `options` are ffmpeg's, for the output. */
+export async function sampleClip({
+  width = 640,
+  height = 360,
+  seconds = 1,
+  colour = '#4a90c2',
+  options = [],
+} = {}) {
+  const file = path.join(scratchDir(), 'clip.mp4');
+  await runFfmpeg('ffmpeg', [
+    ...['-f', 'lavfi', '-i', `color=${colour}:s=${width}x${height}:d=${seconds}`],
+    ...['-pix_fmt', 'yuv420p', '-preset', 'ultrafast', ...options, file],
+  ]);
+  return readFile(file);
+}
+
+/** The request that uploads a selfie, for a test of how it is answered. */
+export const sendSelfie = (guest, image, fields = { consent: 'true' }) =>
+  guest.post('/selfie').field(fields).attach('image', image, 'selfie.jpg');
+
+/** Consents and uploads a selfie, and resolves to its record. */
+export const registerSelfie = async (guest, image) =>
+  bodyOf(sendSelfie(guest, image ?? (await samplePhoto({ width: 480, height: 640 }))));
+
+/** Resolves to the reply to a camera's upload: a photo on the first ride, unless told otherwise. */
+export async function sendMedia(server, { file, placeId, capturedAt = TEST_NOW, userId }) {
+  file ??= await samplePhoto();
+  placeId ??= (await bodyOf(server.visitor.get('/places'))).find(({ type }) => type === 'ride').id;
+  const fields = { userId, placeId, capturedAt };
+  return server.operator.post('/operator/media').field(fields).attach('file', file, 'capture');
+}
+
+/** Uploads `{userId, file?, placeId?, capturedAt?}`, and resolves to the media item. */
+export const postMedia = (server, capture) => bodyOf(sendMedia(server, capture));
+
+/** Buys a pass, for today unless told otherwise, and resolves to the order. */
+export const buyPass = (guest, visitDate) => buy(guest, { visitDate, productId: 'photo-pass' });
+
+/** A GET of a path from the server's root, such as a `previewUrl`, whose body is a Buffer. */
+export const download = (caller, url) => caller.get(url.replace(/^\/api/, '')).responseType('blob');
+
+/** The keys of every stored file, whole or in part. */
+export async function storedFileKeys(server) {
+  const client = new mongoose.mongo.MongoClient(server.env.MONGO_URL);
+  try {
+    const whole = await client.db().collection('media.files').distinct('_id');
+    const parts = await client.db().collection('media.chunks').distinct('files_id');
+    return [...new Set([...whole, ...parts])].sort();
+  } finally {
+    await client.close();
+  }
+}
