@@ -1,9 +1,22 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import mongoose from 'mongoose';
 
 import { SetupError } from './lib/errors.js';
 import { Installation } from './models/Installation.js';
 
 const FORMAT_VERSION = 1;
+const PING_MS = 3000;
+
+// Neither a write nor a read shows a guest anything that a change of primary could undo.
+const DURABLE = { w: 'majority', readConcernLevel: 'majority' };
+// Long enough for an election, and short enough to answer before the app stops waiting.
+const TIMINGS = { serverSelectionTimeoutMS: 13_000, heartbeatFrequencyMS: 2000 };
+
+const timingsNotIn = (url) =>
+  Object.fromEntries(
+    Object.entries(TIMINGS).filter(([name]) => !new RegExp(`[?&]${name}=`, 'i').test(url)),
+  );
 
 async function claim(mode) {
   const found = await Installation.findByIdAndUpdate(
@@ -25,14 +38,14 @@ async function claim(mode) {
 export async function openDatabase({ databaseUrl, mode }) {
   await mongoose
     .connect(databaseUrl, {
-      w: 'majority',
+      ...DURABLE,
+      ...timingsNotIn(databaseUrl),
       autoCreate: false,
       autoIndex: false,
-      serverSelectionTimeoutMS: 15_000,
-      heartbeatFrequencyMS: 2000,
     })
     .catch((error) => {
-      throw new SetupError(`Cannot reach the database at MONGO_URL: ${error.message}`);
+      const hint = isDatabaseAway(error) ? '\nIs the replica set running, and initiated?' : '';
+      throw new SetupError(`Cannot reach the database at MONGO_URL: ${error.message}${hint}`);
     });
   const { setName, msg } = await mongoose.connection.db.command({ hello: 1 });
   if (!setName && msg !== 'isdbgrid') {
@@ -45,5 +58,25 @@ export async function openDatabase({ databaseUrl, mode }) {
     ),
   );
 }
+
+let ping;
+
+/** Whether the primary answers now. A frozen one still counts as connected, so it is asked. */
+export async function databaseAnswers() {
+  const { readyState, db } = mongoose.connection;
+  if (readyState !== mongoose.STATES.connected) return false;
+  ping ??= db
+    .command({ ping: 1 })
+    .then(Boolean, () => false)
+    .finally(() => (ping = null));
+  return Promise.race([ping, sleep(PING_MS, false, { ref: false })]);
+}
+
+/** Whether an error means that there was no primary to ask, so that the call may work later. */
+export const isDatabaseAway = (error) =>
+  error instanceof mongoose.mongo.MongoServerSelectionError ||
+  error instanceof mongoose.Error.MongooseServerSelectionError ||
+  error instanceof mongoose.mongo.MongoNetworkError ||
+  Boolean(error.hasErrorLabel?.('RetryableWriteError'));
 
 export const closeDatabase = () => mongoose.disconnect();

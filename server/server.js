@@ -5,7 +5,7 @@ import { createCalendar } from '../park/calendar.js';
 import { loadPark } from '../park/loadPark.js';
 import { describeProblem, ParkError } from '../park/problems.js';
 import { createApp } from './app.js';
-import { closeDatabase, openDatabase } from './database.js';
+import { closeDatabase, databaseAnswers, openDatabase } from './database.js';
 import { now } from './lib/clock.js';
 import { SetupError } from './lib/errors.js';
 import { importFolder } from './lib/importFolder.js';
@@ -69,7 +69,10 @@ export async function startServer(config, extra = {}) {
     url: `http://${config.host}:${server.address().port}`,
     routes,
     async stop() {
-      await Promise.all([drain(server), stopJobs()]);
+      const jobsStopped = stopJobs();
+      await drain(server);
+      // A job that is waiting for an absent database has nothing to finish.
+      if (await databaseAnswers()) await jobsStopped;
       await closeDatabase();
     },
   };

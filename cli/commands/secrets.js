@@ -25,6 +25,7 @@ function secrets({ addTicketKey }) {
     ? { TICKET_KEYS: withNewKey(process.env.TICKET_KEYS) }
     : generateServerSecrets();
   for (const [name, value] of Object.entries(settings)) console.log(`${name}=${value}`);
+  if (!addTicketKey) console.error('`serve` also needs MONGO_URL and PAYMENT_PUBLIC_KEY.');
 }
 
 export default (program) =>

@@ -1,8 +1,7 @@
-import mongoose from 'mongoose';
-
+import { databaseAnswers } from '../database.js';
 import { HttpError } from '../lib/errors.js';
 
-export function showHealth() {
-  if (mongoose.connection.readyState === mongoose.STATES.connected) return { status: 'ok' };
+export async function showHealth() {
+  if (await databaseAnswers()) return { status: 'ok' };
   throw new HttpError(503, 'unavailable', 'The database is out of reach.');
 }

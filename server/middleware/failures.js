@@ -1,3 +1,4 @@
+import { isDatabaseAway } from '../database.js';
 import { HttpError } from '../lib/errors.js';
 import { log } from '../lib/log.js';
 
@@ -11,6 +12,9 @@ function refusalFor(error) {
   if (error.status >= 400 && error.status < 500) {
     const [code, message] = BODY_FAULTS[error.type] ?? ['badRequest', 'The request is malformed.'];
     return new HttpError(error.status, code, message);
+  }
+  if (isDatabaseAway(error)) {
+    return new HttpError(503, 'unavailable', 'The park cannot answer just now. Try again soon.');
   }
   return null;
 }
