@@ -3,7 +3,16 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { replicaSetUrl, startReplicaSet } from '../../demo/mongod.js';
+import mongoose from 'mongoose';
+
+import {
+  freePort,
+  REPLICA_SET,
+  replicaSetUrl,
+  spawnMongod,
+  startReplicaSet,
+  withAdmin,
+} from '../../demo/mongod.js';
 
 /** A temporary folder that goes when this process ends. */
 export function scratchDir() {
@@ -20,4 +29,31 @@ export async function emptyDatabase() {
     url: replicaSetUrl([shared ?? own.port], `test-${randomUUID()}`),
     stop: async () => own?.stop('SIGKILL'),
   };
+}
+
+/** A replica set of three nodes, each `{port, pid, stop}`, that elects sooner than by default. */
+export async function startThreeNodes() {
+  const nodes = [];
+  // One at a time, so that no two are given the same free port.
+  while (nodes.length < 3) {
+    const port = await freePort();
+    nodes.push({ port, ...(await spawnMongod({ dir: scratchDir(), port })) });
+  }
+  const replSetInitiate = {
+    _id: REPLICA_SET,
+    members: nodes.map(({ port }, _id) => ({ _id, host: `127.0.0.1:${port}` })),
+    settings: { electionTimeoutMillis: 3000, heartbeatIntervalMillis: 300 },
+  };
+  await withAdmin(nodes[0].port, (admin) => admin.command({ replSetInitiate }));
+  return nodes;
+}
+
+/** Runs `work(db)` on a connection of its own. */
+export async function withDatabase(url, work) {
+  const client = new mongoose.mongo.MongoClient(url);
+  try {
+    return await work(client.db());
+  } finally {
+    await client.close();
+  }
 }
