@@ -4,8 +4,10 @@ import {
   getFocusedRouteNameFromRoute,
   NavigationContainer,
   StackActions,
+  useIsFocused,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { enableScreens, screensEnabled } from 'react-native-screens';
 
 import { TabBarShown } from '../hooks/useBottomSpace';
@@ -51,6 +53,11 @@ const stackLayout = ({ state, navigation, children }) => (
 );
 
 function Tabs() {
+  // A link opens its screen on top of the tabs, which would only delay it.
+  const focused = useIsFocused();
+  const [seen, setSeen] = useState(false);
+  if (focused && !seen) setSeen(true);
+  if (!seen) return null;
   return (
     <Tab.Navigator
       initialRouteName="Home"
