@@ -1,14 +1,18 @@
 // The only place where degrees and the generator's metres meet.
-import { readFile, writeFile } from 'node:fs/promises';
-import { parse } from 'csv-parse/sync';
+import { writeFile } from 'node:fs/promises';
+import { readPlacesCsv } from '../../../park/placesCsv.js';
+import { createFindings, ParkError } from '../../../park/problems.js';
 import { toGeoJson } from './shapes.js';
 
 const ORIGIN = { lat: 52.62, lng: 1.05 };
 const METRES_PER_LAT = 111195;
 const METRES_PER_LNG = METRES_PER_LAT * Math.cos((ORIGIN.lat * Math.PI) / 180);
 
-export async function readPlaces(file) {
-  return parse(await readFile(file), { columns: true, bom: true }).map((row) => ({
+export async function readPlaces(dir) {
+  const findings = createFindings();
+  const places = await readPlacesCsv(dir, findings);
+  if (findings.problems.length > 0) throw new ParkError(findings.problems);
+  return places.map((row) => ({
     ...row,
     at: [(row.lng - ORIGIN.lng) * METRES_PER_LNG, (row.lat - ORIGIN.lat) * METRES_PER_LAT],
   }));

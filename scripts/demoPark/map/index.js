@@ -1,6 +1,8 @@
 // Draws parks/demo/map.geojson from the plans in plan/ and the positions in places.csv:
 //   node scripts/demoPark/map/index.js
 import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { DEMO_PARK_DIR } from '../../../server/lib/paths.js';
 import { drawRoads, drawSheds } from './backstage.js';
 import { createChance } from './chance.js';
 import { readPlaces, writeMap } from './geoFiles.js';
@@ -13,9 +15,9 @@ import { drawStreets } from './streets.js';
 import { Walks } from './walks.js';
 
 const SEED = 1987;
-const inPark = (file) => new URL(`../../../parks/demo/${file}`, import.meta.url);
+const inPark = (file) => path.join(DEMO_PARK_DIR, file);
 
-const places = await readPlaces(inPark('places.csv'));
+const places = await readPlaces(DEMO_PARK_DIR);
 const { name: parkName } = JSON.parse(await readFile(inPark('park.json'), 'utf8'));
 const site = new Site();
 const chance = createChance(SEED);
