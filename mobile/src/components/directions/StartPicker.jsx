@@ -2,6 +2,7 @@ import { mdiCrosshairsGps, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 
 import { mainEntrance } from '../../../../core/placeCategories';
+import { canOpenSettings, openSettings } from '../../device/settings';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { Button } from '../Button';
 import { Field } from '../Field';
@@ -16,6 +17,8 @@ const OBSTACLES = {
   outside: 'You are outside the park, so pick a place to start from.',
   locating: 'Finding your location… You can pick a place instead.',
 };
+
+const SETTINGS = canOpenSettings && { title: 'Settings', onPress: openSettings };
 
 function entranceFirst(places) {
   const entrance = mainEntrance(places);
@@ -36,7 +39,10 @@ export function StartPicker({ places, start }) {
             Choose a starting place
           </Text>
           {start.obstacle ? (
-            <Notice text={OBSTACLES[start.obstacle]} />
+            <Notice
+              text={OBSTACLES[start.obstacle]}
+              action={start.obstacle === 'denied' && SETTINGS}
+            />
           ) : (
             <Button
               title="Use my location"
