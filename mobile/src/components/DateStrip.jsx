@@ -1,7 +1,8 @@
 import { useEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { colors, radius, space } from '../theme';
+import { useTextScale } from '../device/textSize';
+import { colors, MAX_TEXT_SCALE, radius, space } from '../theme';
 import { dateText, hoursText, longDate } from '../utils/dateText';
 import { SideScroller } from './SideScroller';
 import { Text } from './Text';
@@ -15,7 +16,7 @@ const TILE_WIDTH = 88;
  */
 export function DateStrip({ days, value, today, onChange, noteFor }) {
   const scroller = useRef(null);
-  const width = TILE_WIDTH * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+  const width = TILE_WIDTH * Math.min(MAX_TEXT_SCALE, Math.max(1, useTextScale()));
   const index = days.findIndex((day) => day.date === value);
 
   useEffect(() => {

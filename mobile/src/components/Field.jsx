@@ -2,7 +2,8 @@ import { mdiEyeOffOutline, mdiEyeOutline } from '@mdi/js';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { colors, radius, size, space } from '../theme';
+import { atTextSize } from '../device/textSize';
+import { colors, MAX_TEXT_SCALE, radius, size, space, type } from '../theme';
 import { Column } from './Column';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -29,8 +30,8 @@ export function Field({ label, hideLabel, hint, error, icon, secret, trailing, .
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.muted}
           secureTextEntry={secret && !shown}
-          maxFontSizeMultiplier={2}
-          style={[styles.input, icon && styles.afterIcon]}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={[styles.input, atTextSize(type.input, MAX_TEXT_SCALE), icon && styles.afterIcon]}
           {...(secret && { autoCapitalize: 'none', autoCorrect: false })}
           {...props}
         />
@@ -70,7 +71,6 @@ const styles = StyleSheet.create({
     minHeight: size.control - 2,
     paddingHorizontal: space.lg,
     borderRadius: radius.lg,
-    fontSize: 16,
     color: colors.ink,
   },
   afterIcon: { paddingLeft: size.target + space.xs },

@@ -54,11 +54,14 @@ export const radius = {
 
 export const size = { target: 44, control: 54, tabBar: 68, phone: 480 };
 
+export const MAX_TEXT_SCALE = 2;
+
 export const type = {
   display: { fontSize: 32, lineHeight: 38, fontWeight: '700' },
   title: { fontSize: 20, lineHeight: 26, fontWeight: '700' },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '700' },
   body: { fontSize: 15, lineHeight: 23 },
+  input: { fontSize: 16 },
   label: { fontSize: 14, lineHeight: 18, fontWeight: '600' },
   small: { fontSize: 13, lineHeight: 19 },
   tag: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
