@@ -119,6 +119,6 @@ test('Home opens the first ticket that has not gone in yet', async () => {
   const [first, second] = await issueTickets(guest, ['Maya', 'Theo']);
   await scan(first);
   const { screen, press } = await launchApp({ guest });
-  await press("Show today's tickets");
+  await press(/Show today's tickets/);
   expect(await shownPayload(screen)).toBe(second.qrPayload);
 });

@@ -18,7 +18,7 @@ export function Chip({ title, icon, chosen = false, role = 'checkbox', onPress, 
       {...props}
     >
       {icon && <Icon path={icon} size={18} color={ink} />}
-      <Text variant="label" color={ink}>
+      <Text variant="label" color={ink} style={styles.title}>
         {title}
       </Text>
     </Touchable>
@@ -27,6 +27,7 @@ export function Chip({ title, icon, chosen = false, role = 'checkbox', onPress, 
 
 const styles = StyleSheet.create({
   chip: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -37,5 +38,6 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  title: { flexShrink: 1 },
   chosen: { backgroundColor: colors.navy, borderColor: colors.navy },
 });

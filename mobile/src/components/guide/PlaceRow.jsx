@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { whatAndWhere } from '../../config/placeLooks';
+import { useLargeText } from '../../hooks/useLargeText';
 import { space, tones } from '../../theme';
 import { Card } from '../Card';
 import { Column } from '../Column';
@@ -15,9 +16,10 @@ import { WaitBadge } from './WaitBadge';
  */
 export function PlaceRow({ place, wait, detail, trailing, onPress }) {
   const stale = Boolean(wait?.stale);
+  const largeText = useLargeText();
   return (
     <Card onPress={onPress} testID="place-row" style={[styles.row, stale && styles.stale]}>
-      <PlacePicture place={place} style={[styles.picture, stale && styles.faded]} />
+      {!largeText && <PlacePicture place={place} style={[styles.picture, stale && styles.faded]} />}
       <Column grow gap="xs">
         <Column>
           <Text variant="strong" color={stale ? 'muted' : 'ink'}>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { TICKET_LOOKS } from '../../config/ticketLooks';
+import { useLargeText } from '../../hooks/useLargeText';
 import { colors, radius, space, tones } from '../../theme';
 import { dateText } from '../../utils/dateText';
 import { statusOn } from '../../utils/visits';
@@ -54,20 +55,18 @@ function Codes({ ticket, size, current }) {
       <Text variant="title" center selectable style={styles.shortCode}>
         {ticket.shortCode}
       </Text>
-      <Text variant="small" color="muted" center>
+      <Text variant="small" color="muted" center style={styles.hint}>
         Staff can type this code instead
       </Text>
     </View>
   );
 }
 
-/** One ticket as the gate sees it. Only a refund takes the code away: the gate decides the rest. */
-export function TicketPass({ ticket, clock, codeSize, current }) {
-  const status = statusOn(ticket, clock.today);
+function Details({ ticket, status, clock }) {
   const { text, icon, tone } = TICKET_LOOKS[status];
   const { fill, ink } = tones[tone];
   return (
-    <View style={styles.pass}>
+    <>
       <Row gap="sm" wrap role="status" style={[styles.band, { backgroundColor: fill }]}>
         <Icon path={icon} color={ink} />
         <Text variant="strong" color={ink} style={styles.status}>
@@ -86,11 +85,25 @@ export function TicketPass({ ticket, clock, codeSize, current }) {
         </Text>
       </View>
       <Perforation />
+    </>
+  );
+}
+
+/** One ticket as the gate sees it. Only a refund takes the code away: the gate decides the rest. */
+export function TicketPass({ ticket, clock, codeSize, current }) {
+  const status = statusOn(ticket, clock.today);
+  // Large text above the code would push it off the screen.
+  const codeFirst = useLargeText();
+  const details = <Details ticket={ticket} status={status} clock={clock} />;
+  return (
+    <View style={styles.pass}>
+      {!codeFirst && details}
       {status === 'refunded' ? (
         <Refunded size={codeSize} />
       ) : (
         <Codes ticket={ticket} size={codeSize} current={current} />
       )}
+      {codeFirst && details}
     </View>
   );
 }
@@ -110,5 +123,6 @@ const styles = StyleSheet.create({
   dash: { flex: 1, height: 2, backgroundColor: colors.line },
   codes: { alignItems: 'center', paddingBottom: space.lg },
   shortCode: { letterSpacing: 4, fontVariant: ['tabular-nums'] },
+  hint: { alignSelf: 'stretch' },
   refunded: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xxl },
 });

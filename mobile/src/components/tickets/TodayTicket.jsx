@@ -24,11 +24,7 @@ export function TodayTicket() {
   const next = party.find((ticket) => ticket.status === 'valid') ?? party[0];
   const title = party.length === 1 ? "Show today's ticket" : "Show today's tickets";
   return (
-    <Card
-      look="cream"
-      label={title}
-      onPress={() => navigation.navigate('TicketQr', { id: next.id })}
-    >
+    <Card look="cream" onPress={() => navigation.navigate('TicketQr', { id: next.id })}>
       <Row>
         <IconTile icon={mdiQrcode} tone="orange" size={56} />
         <Column grow>
