@@ -54,15 +54,15 @@ async function precompress(file) {
   await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, BROTLI));
 }
 
-/** Builds the web app when its sources have changed. An installed package ships it ready built. */
+/** Builds the web app when its sources have changed. */
 export async function buildWebIfStale() {
-  if (!existsSync(path.join(APP_DIR, 'src'))) return;
   const hash = sourceHash();
-  if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === hash) return;
+  const isBuilt = existsSync(WEB_DIR) && existsSync(STAMP);
+  if (isBuilt && readFileSync(STAMP, 'utf8') === hash) return;
 
   console.error('Building the web app. The first time takes a minute or two.');
   const draft = path.join(APP_DIR, 'dist/web');
-  await runExpo(['export', '-p', 'web', '--output-dir', draft]);
+  await runExpo(['export', '-p', 'web', '--output-dir', draft], { WEB_BUILD: '1' });
   await addServiceWorker(draft);
   const texts = filesIn(draft).filter((file) => /\.(js|css|html)$/.test(file));
   await Promise.all(texts.map(precompress));

@@ -7,14 +7,17 @@ import { SetupError } from '../server/lib/errors.js';
 import { ROOT } from '../server/lib/paths.js';
 
 export const APP_DIR = path.join(ROOT, 'mobile');
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+export const expoCli = () =>
+  createRequire(path.join(APP_DIR, 'package.json')).resolve('expo/bin/cli');
 
 /** Runs Expo's command line in the app's folder. Its progress goes to standard error. */
 export async function runExpo(args, env = {}) {
-  const cli = createRequire(path.join(APP_DIR, 'package.json')).resolve('expo/bin/cli');
-  const child = spawn(process.execPath, [cli, ...args], {
+  const child = spawn(process.execPath, [expoCli(), ...args], {
     cwd: APP_DIR,
     stdio: ['inherit', 2, 2],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+    env: { ...process.env, ...EXPO_ENV, ...env },
   });
   const [code] = await once(child, 'exit');
   if (code !== 0) throw new SetupError(`expo ${args[0]} failed.`);

@@ -19,25 +19,29 @@ async function passes(command, cwd = ROOT) {
   return code === 0;
 }
 
-function nodeTests(...folders) {
-  const files = folders.flatMap((folder) =>
+function testsIn(...folders) {
+  return folders.flatMap((folder) =>
     readdirSync(path.join(ROOT, folder), { recursive: true })
       .filter((name) => name.endsWith('.test.js'))
       .map((name) => path.join(folder, name)),
   );
+}
+
+function nodeTests(files) {
   const options = `--test-concurrency=${workers} --test-timeout=900000 --test-reporter=spec`;
   return passes(`node --test ${options} ${files.join(' ')}`);
 }
 
 const STAGES = {
   lint: () => passes('npm run --silent lint'),
-  unit: () => nodeTests('core', 'park'),
-  api: () => nodeTests('server', 'cli'),
+  unit: () => nodeTests(testsIn('core', 'park')),
+  api: () => nodeTests(testsIn('server', 'cli')),
   components: () => passes(`npx jest --maxWorkers=${workers}`, path.join(ROOT, 'mobile')),
+  native: () => nodeTests(['prebuild', 'release'].map((name) => `scripts/checks/${name}.test.js`)),
   async browser() {
     findChromium();
     await buildWebIfStale();
-    return nodeTests('e2e');
+    return nodeTests(testsIn('e2e'));
   },
 };
 

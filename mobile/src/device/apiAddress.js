@@ -1,10 +1,14 @@
 import Constants from 'expo-constants';
 
-const DEMO_PORT = 4000;
+const DEFAULT_PORT = 4000;
+
+function besideMetro() {
+  const host = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost';
+  return `http://${host}:${process.env.EXPO_PUBLIC_DEMO_PORT || DEFAULT_PORT}`;
+}
 
 /** The setting, or in development the computer that Metro runs on. It ends in `/api`. */
 export function apiAddress() {
-  const metroHost = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
-  const address = process.env.EXPO_PUBLIC_API_URL || `http://${metroHost}:${DEMO_PORT}`;
+  const address = process.env.EXPO_PUBLIC_API_URL || besideMetro();
   return `${address.replace(/(\/api)?\/*$/, '')}/api`;
 }

@@ -5,5 +5,8 @@ const ROOT = path.join(__dirname, '../../..');
 
 // Jest cannot load the server's modules, so the script runs in a process of its own.
 module.exports = () => {
-  execFileSync(process.execPath, ['scripts/bundlePark.js', 'parks/demo'], { cwd: ROOT });
+  execFileSync(process.execPath, ['scripts/bundlePark.js', '--for-tests'], {
+    cwd: ROOT,
+    env: { ...process.env, PARK_DIR: 'parks/demo' },
+  });
 };
