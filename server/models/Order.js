@@ -58,8 +58,8 @@ export const Order = defineModel(
     paidAt: Date,
     /** For prints, when the park made them. */
     madeAt: Date,
-    /** Why a paid order can no longer be delivered, so that all of it is due a refund. */
-    dueBack: String,
+    /** Why a paid order can no longer be delivered, so that it is to be refunded whole. */
+    cancelledFor: String,
   },
   [
     [{ userId: 1, createdAt: -1 }],
@@ -69,24 +69,25 @@ export const Order = defineModel(
     [{ userId: 1, status: 1 }, only({ status: 'pending' })],
     [{ 'charges.chargeId': 1 }, only({ 'charges.chargeId': { $exists: true } }, { unique: true })],
     [{ 'charges.status': 1 }, only({ 'charges.status': 'refundDue' })],
-    [{ dueBack: 1 }, { sparse: true }],
+    [{ cancelledFor: 1 }, { sparse: true }],
     [{ madeAt: 1, paidAt: 1, _id: 1 }, only({ kind: 'print', status: 'paid' })],
     [{ 'charges.at': 1 }, { sparse: true }],
     [{ 'refunds.at': 1 }, { sparse: true }],
   ],
 );
 
-/** An order's charges, where the one that paid shows as `refundDue` while the order is due back. */
-export const chargesOf = ({ charges, dueBack }) =>
-  charges.map((each) =>
-    dueBack && each.status === 'applied' ? { ...each, status: 'refundDue', reason: dueBack } : each,
-  );
+/** An order's charges. The one that paid shows as `refundDue` while a cancelled order awaits it. */
+export function chargesOf({ charges, status, cancelledFor }) {
+  if (!cancelledFor || status !== 'paid') return charges;
+  const due = { status: 'refundDue', reason: cancelledFor };
+  return charges.map((each) => (each.status === 'applied' ? { ...each, ...due } : each));
+}
 
 /** `waiting`, `made` or `cancelled` for prints that were paid for, and otherwise undefined. */
-export function printStatusOf({ kind, paidAt, madeAt, status, dueBack }) {
+export function printStatusOf({ kind, paidAt, madeAt, status, cancelledFor }) {
   if (kind !== 'print' || !paidAt) return undefined;
   if (madeAt) return 'made';
-  return status === 'refunded' || dueBack ? 'cancelled' : 'waiting';
+  return status === 'refunded' || cancelledFor ? 'cancelled' : 'waiting';
 }
 
 export const orderRecord = (order) => ({

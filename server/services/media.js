@@ -11,6 +11,8 @@ import { discardFiles, discardUploadsOf, purgeDiscardedFiles } from './files.js'
 import { passesOf, passRequired } from './photoPasses.js';
 
 const EXPIRY_BATCH = 100;
+// A long backlog is spread over several runs, so that it never holds up a shutdown.
+const BATCHES_IN_A_RUN = 10;
 
 /** Media is out of reach from the instant that it expires, whenever its files go. */
 export const unexpired = () => ({ expiresAt: { $gt: new Date(now()) } });
@@ -93,7 +95,8 @@ export async function expireMedia(among) {
     expiresAt: { $lte: new Date(now()) },
     $or: [{ previewKey: { $exists: true } }, { printOrderIds: [] }],
   };
-  while (await MediaItem.exists(filter)) {
+  for (let batch = 0; batch < BATCHES_IN_A_RUN; batch += 1) {
+    if (!(await MediaItem.exists(filter))) return;
     await inTransaction((session) => expireBatch(filter, session));
     await purgeDiscardedFiles();
   }
@@ -103,7 +106,7 @@ async function forgetRecords(userId, session) {
   const items = await MediaItem.collection.find({ userId }, { session }).toArray();
   await Order.collection.updateMany(
     { _id: { $in: items.flatMap(({ printOrderIds }) => printOrderIds) } },
-    { $set: { dueBack: 'accountDeleted' } },
+    { $set: { cancelledFor: 'accountDeleted' } },
     { session },
   );
   await deleteItems(items, session);

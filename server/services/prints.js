@@ -6,7 +6,7 @@ import { Order, printStatusOf } from '../models/Order.js';
 import { writeAudit } from './audit.js';
 import { expireMedia } from './media.js';
 
-const WAITING = { kind: 'print', status: 'paid', madeAt: null, dueBack: null };
+const WAITING = { kind: 'print', status: 'paid', madeAt: null, cancelledFor: null };
 
 const photosOf = ({ lines }) => ({ _id: { $in: lines.flatMap(({ mediaId }) => mediaId ?? []) } });
 

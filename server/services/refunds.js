@@ -20,8 +20,7 @@ export const refundOrder = (operator, { _id, visitDate }, request) =>
     const details = { amountMinor, chargeId, ticketIds };
     const update = {
       status: undone.whole ? 'refunded' : 'paid',
-      $push: { refunds: { ...details, reason: order.dueBack ?? 'requested', at: now() } },
-      $unset: { dueBack: '' },
+      $push: { refunds: { ...details, reason: order.cancelledFor ?? 'requested', at: now() } },
     };
     await Order.updateOne({ _id }, update, { session });
     await writeAudit(operator, { action: 'order.refund', subject: _id, details }, session);
@@ -35,7 +34,10 @@ const chargeRecord = (order, charge) => ({
 
 /** The charges that bought nothing and have not been returned, oldest first. */
 export async function chargesDue() {
-  const due = [{ 'charges.status': 'refundDue' }, { dueBack: { $exists: true } }];
+  const due = [
+    { 'charges.status': 'refundDue' },
+    { cancelledFor: { $exists: true }, status: 'paid' },
+  ];
   const orders = await Order.collection.find({ $or: due }).toArray();
   return orders
     .flatMap((order) => chargesOf(order).map((charge) => chargeRecord(order, charge)))
@@ -69,11 +71,9 @@ const refundUnusedCharge = (operator, chargeId) =>
 export async function refundCharge(operator, chargeId) {
   const order = await Order.collection.findOne({ 'charges.chargeId': chargeId });
   const charge = order?.charges.find((each) => each.chargeId === chargeId);
-  const reason =
-    order?.dueBack ?? order?.refunds.find((each) => each.chargeId === chargeId)?.reason;
-  if (charge?.status !== 'applied' || (reason ?? 'requested') === 'requested') {
+  if (charge?.status !== 'applied' || !order.cancelledFor) {
     return refundUnusedCharge(operator, chargeId);
   }
   await refundOrder(operator, order, {});
-  return chargeRecord(order, { ...charge, status: 'refunded', reason });
+  return chargeRecord(order, { ...charge, status: 'refunded', reason: order.cancelledFor });
 }

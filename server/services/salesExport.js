@@ -27,8 +27,16 @@ function moneyMoved({ from, to }) {
   );
 }
 
-function entriesFor({ event, lines }) {
-  const { status, amountMinor, reason, ticketIds } = event;
+/** How many items a refund took back: some tickets, a whole order, or none for an unused charge. */
+function itemsRefunded({ event, lines, charges }) {
+  if (event.ticketIds) return event.ticketIds.length;
+  const { status } = charges.find(({ chargeId }) => chargeId === event.chargeId);
+  return status === 'applied' ? lines.reduce((sum, { qty }) => sum + qty, 0) : undefined;
+}
+
+function entriesFor(order) {
+  const { event, lines } = order;
+  const { status, amountMinor, reason } = event;
   if (status === 'applied') {
     return lines.map(({ productId, name, qty, priceMinor }) => ({
       type: 'sale',
@@ -40,14 +48,8 @@ function entriesFor({ event, lines }) {
   }
   // Of the two kinds of event, only a charge has a status.
   if (status) return [{ type: 'unused charge', amount_minor: amountMinor, reason }];
-  return [
-    {
-      type: 'refund',
-      quantity: ticketIds && -ticketIds.length,
-      amount_minor: -amountMinor,
-      reason,
-    },
-  ];
+  const items = itemsRefunded(order);
+  return [{ type: 'refund', quantity: items && -items, amount_minor: -amountMinor, reason }];
 }
 
 /** The rows of the sales ledger. Their amounts add up to the money that the park holds. */

@@ -23,10 +23,10 @@ const inTurn = pLimit(1);
  * Reads the file as MP4 or QuickTime and as nothing else. Left to guess, ffmpeg would take a
  * playlist for a clip and open whatever it lists.
  */
-const onlyThisFile = (file) => [
-  ...['-f', 'mov', '-enable_drefs', 0, '-protocol_whitelist', 'file'],
-  ...['-codec_whitelist', CODECS, '-max_pixels', 2 * MAX_PIXELS, '-i', `file:${file}`],
-];
+const ONLY_THIS_FILE = ['-f', 'mov', '-enable_drefs', 0, '-protocol_whitelist', 'file'];
+
+/** The header has passed these limits by then, but the frames can differ from it. */
+const DECODER_LIMITS = ['-codec_whitelist', CODECS, '-max_pixels', 2 * MAX_PIXELS];
 
 const unreadable = () => new HttpError(400, 'unreadable', 'That clip is damaged or incomplete.');
 
@@ -40,8 +40,9 @@ function blameTheClip(error) {
 async function videoStreamOf(file) {
   const entries = 'stream=codec_name,width,height,duration,sample_aspect_ratio';
   const printed = await runFfmpeg('ffprobe', [
-    // With no decoder opened, the answer comes from the header, whatever the codec.
-    ...['-nofind_stream_info', ...onlyThisFile(file), '-select_streams', 'V:0', '-of', 'json'],
+    // The answer comes from the header, so no frame is decoded.
+    ...['-nofind_stream_info', ...ONLY_THIS_FILE, '-i', `file:${file}`],
+    ...['-select_streams', 'V:0', '-of', 'json'],
     ...['-show_entries', `${entries}:stream_side_data=rotation`],
   ]).catch(blameTheClip);
   return JSON.parse(printed).streams[0];
@@ -83,7 +84,8 @@ async function convert(file, size, folder) {
     `[frames]thumbnail=${PREVIEW_FPS}[still]`,
   ];
   await runFfmpeg('ffmpeg', [
-    ...['-nostdin', '-xerror', '-t', MAX_SECONDS, ...onlyThisFile(file), '-i', `file:${mark}`],
+    ...['-nostdin', '-xerror', '-t', MAX_SECONDS, ...ONLY_THIS_FILE, ...DECODER_LIMITS],
+    ...['-i', `file:${file}`, '-i', `file:${mark}`],
     ...['-filter_complex', filters.join(';')],
     ...['-map', '[clip]', '-t', MAX_SECONDS, '-map_metadata', -1, '-map_chapters', -1],
     ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', 27, '-maxrate', '1M', '-bufsize', '2M'],

@@ -1,4 +1,7 @@
-import { fileTypeFromFile } from 'file-type';
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+
+import { fileTypeFromBuffer } from 'file-type';
 
 import { HttpError } from '../errors.js';
 import { MEGABYTE } from '../uploads.js';
@@ -14,6 +17,9 @@ export const FORMATS = {
   'video/quicktime': { kind: 'video', name: 'QuickTime', extension: 'mov' },
 };
 
+// Enough for a signature, and too little for a PNG's chunks or an archive's entries to be walked.
+const HEAD_BYTES = 40;
+
 const oneOf = new Intl.ListFormat('en-GB', { type: 'disjunction' });
 
 /**
@@ -21,7 +27,8 @@ const oneOf = new Intl.ListFormat('en-GB', { type: 'disjunction' });
  * so no other format reaches a decoder.
  */
 export async function formatOf(file, kinds) {
-  const contentType = (await fileTypeFromFile(file).catch(() => null))?.mime;
+  const head = await buffer(createReadStream(file, { end: HEAD_BYTES - 1 }));
+  const contentType = (await fileTypeFromBuffer(head))?.mime;
   const kind = FORMATS[contentType]?.kind;
   if (kinds.includes(kind)) return { kind, contentType };
   const accepted = Object.values(FORMATS).filter((format) => kinds.includes(format.kind));

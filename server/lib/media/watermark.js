@@ -18,8 +18,8 @@ const SHEET = `<svg xmlns="http://www.w3.org/2000/svg" width="${SIDE}" height="$
       <path d="M-1 11H6M80 11H87M37 33H49"/>
     </g>
     <pattern id="mark" width="86" height="44" patternUnits="userSpaceOnUse"
-      patternTransform="rotate(-24) scale(3.4)">
-      <use href="#rows" stroke="#000" stroke-width="2.2" opacity="0.3"/>
+      patternTransform="rotate(-24) scale(4)">
+      <use href="#rows" stroke="#000" stroke-width="2.2" opacity="0.25"/>
       <use href="#rows" stroke="#fff" stroke-width="1.2" opacity="0.6"/>
     </pattern>
   </defs>

@@ -1,3 +1,5 @@
+import { daysBetween } from '../../../core/dates.js';
+import { KEPT_DAYS } from '../../../core/photoPass.js';
 import { HttpError } from '../../lib/errors.js';
 import { today } from '../../lib/runtime.js';
 import { unlockedMedia } from '../media.js';
@@ -7,7 +9,11 @@ import { wholeRefund } from './wholeRefund.js';
 
 const OBSTACLES = { notFound: 'photoGone', passRequired: 'passRequired' };
 
-async function check({ userId, lines }) {
+async function check({ userId, visitDate, lines }) {
+  // The date only labels the order, so one from a screen left open overnight will do.
+  if (Math.abs(daysBetween(today(), visitDate)) > KEPT_DAYS) {
+    throw new HttpError(400, 'dateNotOnSale', 'Date a print order today.', { field: 'visitDate' });
+  }
   const refusal = (code, message) => new HttpError(400, code, message, { field: 'lines' });
   for (const { product, mediaId } of lines) {
     if (!isValidOn(product, today())) {

@@ -4,8 +4,9 @@ import path from 'node:path';
 import mongoose from 'mongoose';
 import sharp from 'sharp';
 
-import { runFfmpeg } from '../../lib/media/ffmpeg.js';
-import { scratchDir } from './database.js';
+import { parkFolder } from '../../../park/test/support/parks.js';
+import { findFfmpeg, runFfmpeg } from '../../lib/media/ffmpeg.js';
+import { inScratchFolder } from '../../lib/uploads.js';
 import { bodyOf, buy } from './sales.js';
 import { TEST_NOW } from './servers.js';
 
@@ -15,21 +16,29 @@ export const samplePhoto = ({ width = 1200, height = 800, colour = '#4a90c2', fo
     .toFormat(format ?? 'jpeg')
     .toBuffer();
 
+/** Resolves to test options that skip, saying why, where ffmpeg cannot be had. */
+export const needsFfmpeg = async () => ({ skip: !(await findFfmpeg()) && 'needs ffmpeg' });
+
+/** The bytes of the MP4 that ffmpeg makes from these arguments. */
+export const clipFrom = (args) =>
+  inScratchFolder(async (folder) => {
+    const file = path.join(folder, 'clip.mp4');
+    await runFfmpeg('ffmpeg', [...args, file]);
+    return readFile(file);
+  });
+
 /** An MP4 of one colour. `options` are ffmpeg's, for the output. */
-export async function sampleClip({
+export const sampleClip = ({
   width = 640,
   height = 360,
   seconds = 1,
   colour = '#4a90c2',
   options = [],
-} = {}) {
-  const file = path.join(scratchDir(), 'clip.mp4');
-  await runFfmpeg('ffmpeg', [
+} = {}) =>
+  clipFrom([
     ...['-f', 'lavfi', '-i', `color=${colour}:s=${width}x${height}:d=${seconds}`],
-    ...['-pix_fmt', 'yuv420p', '-preset', 'ultrafast', ...options, file],
+    ...['-pix_fmt', 'yuv420p', '-preset', 'ultrafast', ...options],
   ]);
-  return readFile(file);
-}
 
 /** The request that uploads a selfie, for a test of how it is answered. */
 export const sendSelfie = (guest, image, fields = { consent: 'true' }) =>
@@ -38,6 +47,16 @@ export const sendSelfie = (guest, image, fields = { consent: 'true' }) =>
 /** Consents and uploads a selfie, and resolves to its record. */
 export const registerSelfie = async (guest, image) =>
   bodyOf(sendSelfie(guest, image ?? (await samplePhoto({ width: 480, height: 640 }))));
+
+export async function guestWithSelfie(server) {
+  const guest = await server.newGuest();
+  await registerSelfie(guest);
+  return guest;
+}
+
+/** A small park folder that has somewhere to take a photo. */
+export const parkWithRide = (changes) =>
+  parkFolder(changes, { 'places.csv': 'name,type,lat,lng\nComet,ride,51,0\n' });
 
 /** Resolves to the reply to a camera's upload: a photo on the first ride, unless told otherwise. */
 export async function sendMedia(server, { file, placeId, capturedAt = TEST_NOW, userId }) {
