@@ -10,6 +10,7 @@ export const InboxMessage = defineModel(
   'InboxMessage',
   {
     userId: { type: String, required: true },
+    messageId: String,
     waitingFor: [String],
     title: String,
     body: String,

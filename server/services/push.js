@@ -24,6 +24,21 @@ export async function pushTokenOf({ sessionId }) {
   return found?.pushToken ?? null;
 }
 
+/** `{userId, tokens}` for each of these guests, with a token for each of their devices. */
+export async function withPushTokens(userIds) {
+  const guests = new Map(userIds.map((userId) => [userId, { userId, tokens: [] }]));
+  const sessions = await Session.collection
+    .find({ userId: { $in: userIds } }, { projection: { _id: 0, userId: 1, pushToken: 1 } })
+    .toArray();
+  for (const { userId, pushToken } of sessions) {
+    if (pushToken) guests.get(userId).tokens.push(pushToken);
+  }
+  return [...guests.values()];
+}
+
+export const dropPushTokens = (tokens) =>
+  Session.updateMany({ pushToken: { $in: tokens } }, NO_TOKEN);
+
 /** Removes a guest's push tokens and waiting messages, inside account deletion's transaction. */
 export async function forgetNotificationsOf(userId, session) {
   await Session.updateMany({ userId }, NO_TOKEN, { session });
