@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmationHost } from './components/ConfirmationHost';
+import { NotificationUpkeep } from './components/notifications/NotificationUpkeep';
 import { CheckoutHost } from './components/shop/CheckoutHost';
 import { TicketUpkeep } from './components/tickets/TicketUpkeep';
 import { ToastHost } from './components/ToastHost';
@@ -19,6 +20,7 @@ export default function App() {
         <Navigation>
           <TicketUpkeep />
           <CheckoutHost />
+          <NotificationUpkeep />
         </Navigation>
         <ConfirmationHost />
         <ToastHost />

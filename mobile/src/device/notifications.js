@@ -12,11 +12,11 @@ const SOONEST_MS = 2000;
 async function start() {
   const system = await import('expo-notifications');
   system.setNotificationHandler({
-    handleNotification: async ({ request }) => ({
+    handleNotification: async () => ({
       shouldShowBanner: true,
       shouldShowList: true,
       // Android shows no banner for a silent one.
-      shouldPlaySound: Boolean(request.content.sound),
+      shouldPlaySound: true,
       shouldSetBadge: false,
     }),
   });
