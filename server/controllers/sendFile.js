@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 
 import { HttpError, notFound } from '../lib/errors.js';
-import { lengthOfFile, readFileBytes } from '../services/files.js';
+import { findFile, readFileBytes } from '../services/files.js';
 
 const UNSATISFIABLE = -1;
 
@@ -20,9 +20,9 @@ function partOf(length, req, res) {
 
 /** Streams a stored file, or the range of it that was asked for. With a `fileName` it downloads. */
 export async function sendFile({ req, res }, { key, contentType, fileName }) {
-  const length = key && (await lengthOfFile(key));
-  if (!length) throw notFound('file');
-  const part = partOf(length, req, res);
+  const file = key && (await findFile(key));
+  if (!file) throw notFound('file');
+  const part = partOf(file.length, req, res);
   if (fileName) res.attachment(fileName);
   res.set({
     'Content-Type': contentType,
@@ -35,7 +35,7 @@ export async function sendFile({ req, res }, { key, contentType, fileName }) {
     res.end();
     return;
   }
-  await pipeline(readFileBytes(key, part), res).catch((error) => {
+  await pipeline(readFileBytes(file, part), res).catch((error) => {
     // A video player hangs up whenever it seeks.
     if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
   });

@@ -25,22 +25,20 @@ function bucket() {
 
 const stored = (part) => mongoose.connection.db.collection(`${BUCKET}.${part}`);
 
-/** A file's size in bytes, or undefined when it has gone. */
-export const lengthOfFile = async (key) => (await stored('files').findOne({ _id: key }))?.length;
+/** A stored file, with its `length`, or null when it has gone. */
+export const findFile = (key) => stored('files').findOne({ _id: key });
 
-/** Yields the bytes from `start` up to `end`, and throws if the file goes before the last one. */
-export async function* readFileBytes(key, { start, end }) {
-  const download = bucket().openDownloadStream(key, { start, end });
-  let missing = end - start;
-  try {
-    for await (const chunk of download) {
-      missing -= chunk.length;
-      yield chunk;
-    }
-  } finally {
-    await download.abort();
+/**
+ * Yields a file's bytes from `start` up to `end`. It asks for one chunk at a time, because the
+ * driver's own stream holds 16 MB for each slow phone, and ends quietly if the file is deleted.
+ */
+export async function* readFileBytes({ _id, chunkSize }, { start, end }) {
+  for (let n = Math.floor(start / chunkSize); n * chunkSize < end; n += 1) {
+    const chunk = await stored('chunks').findOne({ files_id: _id, n });
+    if (!chunk) throw new Error('The file was deleted while it was being read.');
+    const offset = n * chunkSize;
+    yield chunk.data.value().subarray(Math.max(0, start - offset), end - offset);
   }
-  if (missing > 0) throw new Error('The file was deleted while it was being read.');
 }
 
 /** Dooms files in the transaction that removes their owner. `purgeDiscardedFiles` follows it. */

@@ -128,6 +128,17 @@ test(
 );
 
 test(
+  'an older MPEG-4 clip, with pixels that are not square, is previewed',
+  withFfmpeg,
+  async () => {
+    const options = ['-c:v', 'mpeg4', '-vf', 'setsar=4/3'];
+    const { item, thumbnail } = await previewsOf(await sampleClip({ width: 480, options }));
+    assert.deepEqual([item.width, item.height], [640, 360]);
+    await assertWatermarked(thumbnail);
+  },
+);
+
+test(
   'a clip that is damaged, past a limit, or only names a file is refused',
   withFfmpeg,
   async () => {

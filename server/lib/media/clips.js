@@ -25,8 +25,8 @@ const inTurn = pLimit(1);
  */
 const ONLY_THIS_FILE = ['-f', 'mov', '-enable_drefs', 0, '-protocol_whitelist', 'file'];
 
-/** The header has passed these limits by then, but the frames can differ from it. */
-const DECODER_LIMITS = ['-codec_whitelist', CODECS, '-max_pixels', 2 * MAX_PIXELS];
+/** Frames can be larger than their header says. This leaves room for a decoder's padding. */
+const PIXEL_LIMIT = ['-max_pixels', 2 * MAX_PIXELS];
 
 const unreadable = () => new HttpError(400, 'unreadable', 'That clip is damaged or incomplete.');
 
@@ -37,23 +37,29 @@ function blameTheClip(error) {
   throw verdict ? unreadable() : error;
 }
 
-async function videoStreamOf(file) {
+async function probe(file, options) {
   const entries = 'stream=codec_name,width,height,duration,sample_aspect_ratio';
   const printed = await runFfmpeg('ffprobe', [
-    // The answer comes from the header, so no frame is decoded.
-    ...['-nofind_stream_info', ...ONLY_THIS_FILE, '-i', `file:${file}`],
-    ...['-select_streams', 'V:0', '-of', 'json'],
-    ...['-show_entries', `${entries}:stream_side_data=rotation`],
+    ...[...options, ...ONLY_THIS_FILE, '-i', `file:${file}`, '-select_streams', 'V:0'],
+    ...['-of', 'json', '-show_entries', `${entries}:stream_side_data=rotation`],
   ]).catch(blameTheClip);
-  return JSON.parse(printed).streams[0];
+  const [stream] = JSON.parse(printed).streams;
+  if (!stream) throw unreadable();
+  return stream;
+}
+
+async function videoStreamOf(file) {
+  const header = await probe(file, ['-nofind_stream_info']);
+  if (!CODECS.includes(header.codec_name)) {
+    throw new HttpError(415, 'unsupportedType', 'Encode clips as H.264, HEVC or MPEG-4.');
+  }
+  // MPEG-4 alone gives its size only once a frame is decoded.
+  return header.width ? header : probe(file, PIXEL_LIMIT);
 }
 
 /** The clip's size as it is shown, once it is known to be within the limits. */
 function checkedSize(stream) {
-  if (!stream?.width || !stream.height) throw unreadable();
-  if (!CODECS.includes(stream.codec_name)) {
-    throw new HttpError(415, 'unsupportedType', 'Encode clips as H.264, HEVC or MPEG-4.');
-  }
+  if (!stream.width || !stream.height) throw unreadable();
   if (stream.width * stream.height > MAX_PIXELS) {
     throw new HttpError(413, 'tooManyPixels', 'That clip is larger than 4096 × 2304.');
   }
@@ -84,8 +90,8 @@ async function convert(file, size, folder) {
     `[frames]thumbnail=${PREVIEW_FPS}[still]`,
   ];
   await runFfmpeg('ffmpeg', [
-    ...['-nostdin', '-xerror', '-t', MAX_SECONDS, ...ONLY_THIS_FILE, ...DECODER_LIMITS],
-    ...['-i', `file:${file}`, '-i', `file:${mark}`],
+    ...['-nostdin', '-xerror', '-t', MAX_SECONDS, ...ONLY_THIS_FILE, ...PIXEL_LIMIT],
+    ...['-codec_whitelist', CODECS, '-i', `file:${file}`, '-i', `file:${mark}`],
     ...['-filter_complex', filters.join(';')],
     ...['-map', '[clip]', '-t', MAX_SECONDS, '-map_metadata', -1, '-map_chapters', -1],
     ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', 27, '-maxrate', '1M', '-bufsize', '2M'],

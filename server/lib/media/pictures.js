@@ -12,8 +12,9 @@ const THUMBNAIL_SIDE = 400;
 // libvips would keep a deleted upload open, and its pixels in memory.
 sharp.cache(false);
 
-// Node has four worker threads, and sign-in needs them too.
-const inTurn = pLimit(2);
+// Node has four worker threads, and sign-in needs one. A guest never waits behind the cameras.
+const selfieInTurn = pLimit(1);
+const photoInTurn = pLimit(2);
 
 function unreadable() {
   throw new HttpError(400, 'unreadable', 'That picture is damaged or incomplete.');
@@ -41,7 +42,7 @@ const upright = (file, side) =>
 /** A selfie as an upright JPEG with no metadata. */
 export async function cleanSelfie(file) {
   await sizeOf(file);
-  return inTurn(() => upright(file, SELFIE_SIDE).jpeg({ quality: 90 }).toBuffer()).catch(
+  return selfieInTurn(() => upright(file, SELFIE_SIDE).jpeg({ quality: 90 }).toBuffer()).catch(
     unreadable,
   );
 }
@@ -64,7 +65,7 @@ async function markedPreview(file) {
 /** `{width, height, preview, thumbnail}` for a photo. The size is the original's, upright. */
 export async function photoPreviews(file) {
   const size = await sizeOf(file);
-  return inTurn(async () => {
+  return photoInTurn(async () => {
     const preview = await markedPreview(file);
     return { ...size, preview, thumbnail: await thumbnailOf(preview) };
   });
