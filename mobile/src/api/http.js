@@ -40,9 +40,11 @@ function isFromOurServer({ status, data }) {
   return status === 204 || (typeof data === 'object' && data !== null);
 }
 
+const bearer = (token) => token && { Authorization: `Bearer ${token}` };
+
 async function request(method, url, { timeoutMs = TIMEOUT_MS, signed = true, ...config } = {}) {
   const token = signed ? await httpHooks.token() : null;
-  const headers = { ...(token && { Authorization: `Bearer ${token}` }), ...config.headers };
+  const headers = { ...bearer(token), ...config.headers };
   const reply = await sendWithin(timeoutMs, {
     ...config,
     baseURL: apiAddress(),
@@ -60,6 +62,12 @@ async function request(method, url, { timeoutMs = TIMEOUT_MS, signed = true, ...
   if (reply.status >= 400) throw new ApiError(reply.status, reply.data);
   return reply.data;
 }
+
+/** `{uri, headers}` for one of the guest's files, from its path on the server, `/api/…`. */
+export const signedAddress = async (path) => ({
+  uri: apiAddress().replace(/\/api$/, '') + path,
+  headers: { ...bearer(await httpHooks.token()) },
+});
 
 /** Resolves to the reply's JSON. Options are axios's, plus `timeoutMs` and `signed: false`. */
 export const http = {

@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { formatMoney } from '../../../core/money';
+import { paySheetFor } from '../device/paySheet';
 import { checkOut, isPaymentInDoubt } from '../stores/checkout';
 import { confirm } from '../stores/confirmation';
 import { availabilityResource, productsResource } from '../stores/shop';
+import { wordsFor } from '../utils/orderText';
 import { useAction } from './useAction';
+import { useOffline } from './useOffline';
 import { useOpenSignIn, useSignedIn } from './useSignedIn';
 
-const SIGN_IN_REASON = 'Sign in to buy tickets. Your basket is kept.';
+const NO_SALES = 'Online sales are not set up in this app. Please buy at the park.';
 const UNPAID = {
   cancelled: 'Payment cancelled. The order failed, and you were not charged.',
   failed: 'Payment declined. The order failed, and you were not charged.',
@@ -39,28 +42,35 @@ async function checkOutAtAgreedPrice(request, paySheet, money) {
   }
 }
 
-/** `pay(request, money)` leads to the confirmation, or leaves a `setback` and the basket intact. */
-export function useCheckout(paySheet) {
+/**
+ * The one way to buy any `kind` of product. `pay(basket)` leads to the confirmation, or leaves a
+ * `setback` and the basket intact. `obstacle` is a sentence that says why nothing can be bought now.
+ */
+export function useCheckout(park, kind) {
+  const paySheet = paySheetFor(park);
+  const offline = useOffline();
   const navigation = useNavigation();
   const signedIn = useSignedIn();
   const openSignIn = useOpenSignIn();
   const [setback, setSetback] = useState(null);
+  const askToSignIn = () =>
+    openSignIn(`Sign in to buy ${wordsFor({ kind }).goods}. Your basket is kept.`);
 
   const [pay, busy] = useAction(
-    async (request, money) => {
+    async (basket) => {
       setSetback(null);
-      if (!signedIn) return openSignIn(SIGN_IN_REASON);
+      if (!signedIn) return askToSignIn();
       if (isPaymentInDoubt() && !(await confirm(PAY_AGAIN))) return;
-      const result = await checkOutAtAgreedPrice(request, paySheet, money);
+      const result = await checkOutAtAgreedPrice(basket.request, paySheet, basket);
       if (!result) return;
       const { order, outcome } = result;
       if (UNPAID[outcome]) setSetback({ text: UNPAID[outcome], orderId: order.id });
       else if (navigation.isFocused()) navigation.replace('Confirmation', { id: order.id });
       else navigation.navigate('Confirmation', { id: order.id });
     },
-    (error) =>
-      error.status === 401 ? openSignIn(SIGN_IN_REASON) : setSetback({ text: error.message }),
+    (error) => (error.status === 401 ? askToSignIn() : setSetback({ text: error.message })),
   );
 
-  return { pay, busy, setback, clearSetback: () => setSetback(null) };
+  const obstacle = (!paySheet && NO_SALES) || (offline && 'Buying needs a connection.');
+  return { pay, busy, obstacle, setback, clearSetback: () => setSetback(null) };
 }

@@ -1,11 +1,32 @@
-import { mdiMapMarkerOutline, mdiOpenInNew, mdiTicketConfirmationOutline } from '@mdi/js';
+import {
+  mdiCameraOutline,
+  mdiImageMultipleOutline,
+  mdiMapMarkerOutline,
+  mdiOpenInNew,
+  mdiTicketConfirmationOutline,
+} from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 import { openURL } from 'expo-linking';
 
-import { useSaved } from '../../hooks/useResource';
+import { useResource, useSaved } from '../../hooks/useResource';
 import { placesResource } from '../../stores/guide';
+import { productsResource } from '../../stores/shop';
 import { toastError } from '../../utils/toast';
 import { Button } from '../Button';
+
+const SOLD_AT = {
+  ticket: { screen: 'Shop', title: 'Get tickets', icon: mdiTicketConfirmationOutline },
+  photoPass: { screen: 'PhotoPass', title: 'Get a Photo+ Pass', icon: mdiCameraOutline },
+  print: { screen: 'Media', title: 'Choose a photo to print', icon: mdiImageMultipleOutline },
+};
+
+function ProductLink({ id }) {
+  const navigation = useNavigation();
+  const { data, error } = useResource(productsResource);
+  if (!data && !error) return null;
+  const { screen, ...look } = SOLD_AT[data?.find((product) => product.id === id)?.kind ?? 'ticket'];
+  return <Button {...look} onPress={() => navigation.navigate(screen, { productId: id })} />;
+}
 
 /** The button for a `linkTarget`: `place:<id>`, `product:<id>` or an https address. */
 export function NewsLink({ target }) {
@@ -23,15 +44,7 @@ export function NewsLink({ target }) {
       />
     );
   }
-  if (kind === 'product') {
-    return (
-      <Button
-        title="Get tickets"
-        icon={mdiTicketConfirmationOutline}
-        onPress={() => navigation.navigate('Shop', { productId: id })}
-      />
-    );
-  }
+  if (kind === 'product') return <ProductLink id={id} />;
   if (kind !== 'https') return null;
   return (
     <Button

@@ -5,6 +5,7 @@ import { useOffline } from '../../hooks/useOffline';
 import { useSaved } from '../../hooks/useResource';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { purchasesResource, settlePurchases } from '../../stores/checkout';
+import { wordsFor } from '../../utils/orderText';
 import { toastDone } from '../../utils/toast';
 import { DemoPaySheet } from './DemoPaySheet';
 
@@ -12,7 +13,7 @@ const RETRY_MS = 5000;
 
 async function settleAndTell() {
   const paid = (await settlePurchases()).find((order) => order.status === 'paid');
-  if (paid) toastDone(`Order ${paid.reference} is paid. Your tickets are ready.`);
+  if (paid) toastDone(`Order ${paid.reference} is paid. ${wordsFor(paid).ready}`);
 }
 
 /** Settles interrupted purchases from any screen, and hosts the demo's pay sheet. */

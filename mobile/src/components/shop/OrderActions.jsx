@@ -1,4 +1,4 @@
-import { mdiQrcode } from '@mdi/js';
+import { mdiImageMultipleOutline, mdiQrcode } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 
 import { useAction } from '../../hooks/useAction';
@@ -12,13 +12,27 @@ import { Button } from '../Button';
 
 const GIVE_UP = {
   title: 'Cancel this order?',
-  message: 'Its places are released. If a payment did go through, you get tickets or a refund.',
+  message: 'If a payment did go through, you get what you ordered or a refund.',
   yes: 'Cancel the order',
   no: 'Keep checking',
   destructive: true,
 };
 
-/** The next step for an order: its tickets, a way out of an unpaid one, or a new try. */
+const SHOPS = {
+  ticket: ({ visitDate }) => ['Shop', { date: visitDate }],
+  photoPass: ({ visitDate }) => ['PhotoPass', { date: visitDate }],
+  print: ({ lines }) => ['PrintOrder', { id: lines[0].mediaId }],
+};
+
+/** Leads to the photo that the guest came from, or else to all of them. */
+function backToMedia(navigation) {
+  const cameFrom = navigation.getState().routes.at(-2);
+  return cameFrom?.name === 'MediaViewer'
+    ? { title: 'Back to your picture', onPress: navigation.goBack }
+    : { title: 'Open My Media', onPress: () => navigation.navigate('Media', {}, { pop: true }) };
+}
+
+/** The next step for an order: what it bought, a way out of an unpaid one, or a new try. */
 export function OrderActions({ order }) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
@@ -37,7 +51,11 @@ export function OrderActions({ order }) {
   }
 
   if (order.status === 'paid') {
-    return <Button title="Show tickets" icon={mdiQrcode} onPress={showTickets} />;
+    return order.kind === 'ticket' ? (
+      <Button title="Show tickets" icon={mdiQrcode} onPress={showTickets} />
+    ) : (
+      <Button {...backToMedia(navigation)} icon={mdiImageMultipleOutline} />
+    );
   }
   if (hasReceipt || order.status === 'refunded') return null;
   if (order.status === 'pending') {
@@ -51,6 +69,6 @@ export function OrderActions({ order }) {
       />
     );
   }
-  const openShop = () => navigation.navigate('Shop', { date: order.visitDate }, { pop: true });
+  const openShop = () => navigation.navigate(...SHOPS[order.kind](order), { pop: true });
   return <Button title="Back to the shop" onPress={openShop} />;
 }

@@ -1,6 +1,5 @@
 import { formatMoney } from '../../../../core/money';
-import { longDate } from '../../utils/dateText';
-import { lineText, orderStatus } from '../../utils/orderText';
+import { lineText, orderStatus, wordsFor } from '../../utils/orderText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Column } from '../Column';
@@ -18,7 +17,7 @@ export function OrderRow({ order, onPress }) {
         <Badge {...orderStatus(order)} />
       </Row>
       <Column>
-        <Text variant="strong">{longDate(order.visitDate)}</Text>
+        <Text variant="strong">{wordsFor(order).caption(order)}</Text>
         <Text variant="small" color="muted">
           {order.lines.map(lineText).join(', ')}
         </Text>

@@ -2,25 +2,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatMoney, totalOf } from '../../../../core/money';
 import { colors } from '../../theme';
-import { dateText } from '../../utils/dateText';
-import { lineText } from '../../utils/orderText';
+import { lineText, wordsFor } from '../../utils/orderText';
 import { Card } from '../Card';
 import { Text } from '../Text';
 import { ValueRow } from '../ValueRow';
 
-/** The date, lines and total of a basket or an order. `money` is `{currency, exponent}`. */
-export function OrderSummary({ visitDate, lines, money }) {
+/** The date, lines and total of an order, or of a basket, which has the same fields. */
+export function OrderSummary({ order }) {
+  const { lines } = order;
   return (
     <Card look="cream">
       <Text variant="title" heading>
         Summary
       </Text>
-      <ValueRow label="Visit date" value={dateText(visitDate, 'EEE d MMM yyyy')} />
+      <ValueRow {...wordsFor(order).detail(order)} />
       {lines.map((line, index) => (
-        <ValueRow key={index} label={lineText(line)} value={formatMoney(totalOf([line]), money)} />
+        <ValueRow key={index} label={lineText(line)} value={formatMoney(totalOf([line]), order)} />
       ))}
       <View style={styles.rule} />
-      <ValueRow total label="Total" value={formatMoney(totalOf(lines), money)} />
+      <ValueRow total label="Total" value={formatMoney(totalOf(lines), order)} />
     </Card>
   );
 }

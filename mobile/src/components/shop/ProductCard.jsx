@@ -9,7 +9,7 @@ import { Text } from '../Text';
 
 const LONGEST_NAME = 60;
 
-/** One of `useBasket`'s offers: its price, how many, and a name for each. */
+/** One of `useBasket`'s offers: its price, how many, and a name for each ticket. */
 export function ProductCard({ offer, onCount, onName }) {
   const { name, description, onSale, qty, maxPerOrder, holderNames } = offer;
   return (
@@ -37,7 +37,7 @@ export function ProductCard({ offer, onCount, onName }) {
           An order holds up to {maxPerOrder} of these.
         </Text>
       )}
-      {holderNames.map((holderName, index) => (
+      {holderNames?.map((holderName, index) => (
         <Field
           key={index}
           label={`Name on ticket ${index + 1} (optional)`}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { paySheetFor } from '../../device/paySheet';
 import { useBasket } from '../../hooks/useBasket';
 import { useCheckout } from '../../hooks/useCheckout';
-import { useOffline } from '../../hooks/useOffline';
+import { shortDate } from '../../utils/dateText';
+import { plural } from '../../utils/plural';
 import { daysAround } from '../../utils/visitDays';
 import { DateStrip } from '../DateStrip';
 import { Screen } from '../Screen';
@@ -13,19 +13,15 @@ import { OrderSummary } from './OrderSummary';
 import { PayBar } from './PayBar';
 import { ProductCard } from './ProductCard';
 
-const NO_SALES = 'Ticket sales are not set up in this app. Please buy at the gate.';
-
 /** The shop once there is something to sell. `wanted` is a link's `{productId, date}`. */
 export function ShopForm({ title, status, park, today, days, products, noteFor, wanted = {} }) {
-  const paySheet = paySheetFor(park);
-  const offline = useOffline();
-  const checkout = useCheckout(paySheet);
+  const checkout = useCheckout(park, 'ticket');
   const [picked, setPicked] = useState(wanted.date);
 
   const wantedDates = products.find(({ id }) => id === wanted.productId)?.validDates;
   const suits = (day) => !noteFor(day)?.disabled && (wantedDates?.includes(day.date) ?? true);
   const day = days.find(({ date }) => date === picked) ?? days.find(suits) ?? days[0];
-  const basket = useBasket(products, day.date, wanted.productId);
+  const basket = useBasket(products, day.date, { firstProductId: wanted.productId });
 
   // Once the guest acts on a date, a sell-out must not move them to another unnoticed.
   function holdDate(date = day.date) {
@@ -35,7 +31,7 @@ export function ShopForm({ title, status, park, today, days, products, noteFor, 
 
   function pay() {
     holdDate();
-    checkout.pay(basket.request, products[0]);
+    checkout.pay(basket);
   }
 
   function setCount(id, qty) {
@@ -43,16 +39,20 @@ export function ShopForm({ title, status, park, today, days, products, noteFor, 
     basket.setCount(id, qty);
   }
 
-  const obstacle =
-    (!paySheet && NO_SALES) || (offline && 'Buying needs a connection.') || noteFor(day)?.reason;
-  const { setback, busy } = checkout;
+  const chosen = `${plural(basket.count, 'ticket')} for ${shortDate(day.date)}`;
 
   return (
     <Screen
       title={title}
       subtitle={park.name}
       footer={
-        <PayBar basket={basket} obstacle={obstacle} setback={setback} busy={busy} onPay={pay} />
+        <PayBar
+          basket={basket}
+          checkout={checkout}
+          note={basket.count > 0 ? chosen : 'Add a ticket to continue.'}
+          refusal={noteFor(day)?.reason}
+          onPay={pay}
+        />
       }
     >
       {status}
@@ -82,9 +82,7 @@ export function ShopForm({ title, status, park, today, days, products, noteFor, 
           />
         ))}
       </Section>
-      {basket.lines.length > 0 && (
-        <OrderSummary visitDate={day.date} lines={basket.lines} money={products[0]} />
-      )}
+      {basket.count > 0 && <OrderSummary order={basket} />}
     </Screen>
   );
 }

@@ -1,1 +1,14 @@
-export default {};
+const photoScreen = (name) => async () => ({
+  default: (await import('../../screens/photos/photoScreens'))[name],
+});
+
+export default {
+  PhotoSetup: { title: 'Photo+ Setup', path: 'photo-plus', load: photoScreen('PhotoSetupScreen') },
+  Media: { title: 'My Media', path: 'media', load: photoScreen('MediaScreen') },
+  MediaViewer: {
+    title: 'Ride photo',
+    path: 'media/:id',
+    fullScreen: true,
+    load: photoScreen('MediaViewerScreen'),
+  },
+};

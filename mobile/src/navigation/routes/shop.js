@@ -1,24 +1,27 @@
+const shopScreen = (name) => async () => ({
+  default: (await import('../../screens/shop/shopScreens'))[name],
+});
+
 export default {
-  Shop: {
-    title: 'Ticket Shop',
-    path: 'shop',
+  Shop: { title: 'Ticket Shop', path: 'shop', fullScreen: true, load: shopScreen('ShopScreen') },
+  PhotoPass: {
+    title: 'Photo+ Pass',
+    path: 'photo-pass',
     fullScreen: true,
-    load: () => import('../../screens/shop/ShopScreen'),
+    load: shopScreen('PhotoPassScreen'),
+  },
+  PrintOrder: {
+    title: 'Print Order',
+    path: 'media/:id/print',
+    fullScreen: true,
+    load: shopScreen('PrintOrderScreen'),
   },
   Confirmation: {
     title: 'Your order',
     path: 'orders/:id/confirmation',
     fullScreen: true,
-    load: () => import('../../screens/shop/ConfirmationScreen'),
+    load: shopScreen('ConfirmationScreen'),
   },
-  Orders: {
-    title: 'Orders',
-    path: 'orders',
-    load: () => import('../../screens/shop/OrdersScreen'),
-  },
-  Order: {
-    title: 'Order',
-    path: 'orders/:id',
-    load: () => import('../../screens/shop/OrderScreen'),
-  },
+  Orders: { title: 'Orders', path: 'orders', load: shopScreen('OrdersScreen') },
+  Order: { title: 'Order', path: 'orders/:id', load: shopScreen('OrderScreen') },
 };

@@ -10,18 +10,16 @@ import { Text } from '../../components/Text';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useSaved } from '../../hooks/useResource';
 import { ordersResource } from '../../stores/shop';
-import { longDate } from '../../utils/dateText';
-import { orderAdvice, orderStatus } from '../../utils/orderText';
+import { orderAdvice, orderStatus, wordsFor } from '../../utils/orderText';
 
 const HEADLINES = {
   pending: 'Checking payment',
-  paid: 'You are booked',
   failed: 'Order failed',
   refunded: 'Order refunded',
 };
 
 const messageFor = (order) =>
-  orderAdvice(order) || (order.status === 'paid' && `See you on ${longDate(order.visitDate)}.`);
+  orderAdvice(order) || (order.status === 'paid' && wordsFor(order).whatNext(order));
 
 export default function ConfirmationScreen({ route: { params } }) {
   const openTab = useOpenTab();
@@ -41,14 +39,14 @@ export default function ConfirmationScreen({ route: { params } }) {
             <Card>
               <OutcomeMark {...orderStatus(order)} />
               <Text variant="display" center heading aria-live="polite">
-                {HEADLINES[order.status]}
+                {HEADLINES[order.status] ?? wordsFor(order).booked}
               </Text>
               <Text color="muted" center>
                 {messageFor(order)}
               </Text>
               <OrderReference reference={order.reference} />
             </Card>
-            <OrderSummary visitDate={order.visitDate} lines={order.lines} money={order} />
+            <OrderSummary order={order} />
           </>
         )}
       </WithOrder>

@@ -37,7 +37,7 @@ export default function OrderScreen({ route }) {
               <ValueRow label="Ordered" value={when(order.createdAt)} />
               {Boolean(orderAdvice(order)) && <Text>{orderAdvice(order)}</Text>}
             </Card>
-            <OrderSummary visitDate={order.visitDate} lines={order.lines} money={order} />
+            <OrderSummary order={order} />
             {order.refunds.length > 0 && (
               <Card>
                 <Text variant="title" heading>
