@@ -1,0 +1,30 @@
+import * as z from 'zod';
+
+import { dateSchema } from '../../core/schemas/common.js';
+import { itineraryChangeSchema, newItinerarySchema } from '../../core/schemas/itinerary.js';
+import { changeItinerary, itinerariesOf, planItinerary } from '../services/itineraries.js';
+
+export default [
+  {
+    call: 'POST /itineraries',
+    summary: "Plan a day from the guest's preferences, replacing that date's itinerary",
+    access: 'guest',
+    body: newItinerarySchema,
+    status: 201,
+    handle: ({ userId, body }) => planItinerary(userId, body),
+  },
+  {
+    call: 'GET /itineraries',
+    summary: "The guest's itineraries from today on, or for one date",
+    access: 'guest',
+    query: z.object({ date: dateSchema.optional() }),
+    handle: ({ userId, query }) => itinerariesOf(userId, query.date),
+  },
+  {
+    call: 'PUT /itineraries',
+    summary: "Reorder, remove, add or tick off a date's stops, and work out the times again",
+    access: 'guest',
+    body: itineraryChangeSchema,
+    handle: ({ userId, body }) => changeItinerary(userId, body),
+  },
+];
