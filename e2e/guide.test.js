@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { needsRealData, realData } from '../park/test/support/parks.js';
+import { needsRealData, parkFolder, realData } from '../park/test/support/parks.js';
 import { spawnServer } from '../server/test/support/servers.js';
 import { openPark } from './support/park.js';
 import { press, see, shot } from './support/phone.js';
@@ -87,6 +87,24 @@ test('a link to an unknown place leads back to the guide', async (t) => {
   await see(page, 'This place is not in the guide.');
   await press(page, 'Browse the guide');
   await seeCount(page, places.length);
+});
+
+test('a place that has left the park shows its name, and that it has closed', async (t) => {
+  const PARK_DIR = parkFolder({}, { 'places.csv': 'name,type,lat,lng\nComet,ride,52,1' });
+  const later = await spawnServer({ ...server.env, PARK_DIR });
+  t.after(later.stop);
+  const page = await (await newPhone(t, {}, later)).open('/places/pyroclast');
+  await page.getByRole('heading', { name: 'Pyroclast' }).waitFor();
+  await see(page, 'Pyroclast has closed for good.');
+  await shot(page, 'place-retired');
+});
+
+test('only a place with a virtual queue offers to book it', async (t) => {
+  const phone = await newPhone(t);
+  const plain = await phone.open('/places/orrery');
+  await see(plain, 'Add to itinerary');
+  assert.equal(await plain.getByText('Book VQ').count(), 0);
+  await see(await phone.open('/places/pyroclast'), 'Book VQ');
 });
 
 test('Kings Island lists 133 places, and Orion needs 137 cm', needsRealData, async (t) => {

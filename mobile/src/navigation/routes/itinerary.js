@@ -1,1 +1,14 @@
-export default {};
+const screen = (name) => async () => ({
+  default: (await import('../../screens/itinerary/screens'))[name],
+});
+
+export default {
+  Itinerary: { title: 'Itinerary', path: 'itinerary', load: screen('ItineraryScreen') },
+  ItinerarySetup: {
+    title: 'Plan your day',
+    path: 'itinerary/setup',
+    fullScreen: true,
+    load: screen('SetupScreen'),
+  },
+  AddStop: { title: 'Add a stop', path: 'itinerary/add', load: screen('AddStopScreen') },
+};

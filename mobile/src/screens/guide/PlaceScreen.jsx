@@ -1,4 +1,11 @@
-import { mdiMapMarkerOutline, mdiMapMarkerQuestionOutline, mdiWalk } from '@mdi/js';
+import {
+  mdiMapMarkerOffOutline,
+  mdiMapMarkerOutline,
+  mdiMapMarkerQuestionOutline,
+  mdiTimerOutline,
+  mdiWalk,
+} from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -9,6 +16,7 @@ import { PlaceFacts } from '../../components/guide/PlaceFacts';
 import { PlaceGallery } from '../../components/guide/PlaceGallery';
 import { PlaceShowTimes } from '../../components/guide/PlaceShowTimes';
 import { PlaceSummary } from '../../components/guide/PlaceSummary';
+import { AddToItinerary } from '../../components/itinerary/AddToItinerary';
 import { ResourceStatus } from '../../components/ResourceStatus';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -17,33 +25,13 @@ import { Text } from '../../components/Text';
 import { whatAndWhere } from '../../config/placeLooks';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useResource, useSaved } from '../../hooks/useResource';
-import { placesResource } from '../../stores/guide';
+import { placeResource, placesResource } from '../../stores/guide';
 import { parkResource } from '../../stores/park';
 
-export default function PlaceScreen({ navigation, route }) {
-  const places = useResource(placesResource);
+function PlaceDetail({ place }) {
+  const navigation = useNavigation();
   const hasMap = Boolean(useSaved(parkResource)?.map);
   const openTab = useOpenTab();
-  const place = places.data?.find(({ id }) => id === route.params.id);
-
-  if (!place) {
-    return (
-      <Screen title="Place">
-        <ResourceStatus of={places} what="this place" />
-        {places.data && (
-          <StateCard
-            icon={places.loading ? undefined : mdiMapMarkerQuestionOutline}
-            message={
-              places.loading
-                ? 'Loading this place…'
-                : 'This place is not in the guide. It may have closed for good.'
-            }
-            action={{ title: 'Browse the guide', onPress: () => navigation.popTo('Guide') }}
-          />
-        )}
-      </Screen>
-    );
-  }
 
   return (
     <Screen
@@ -70,6 +58,18 @@ export default function PlaceScreen({ navigation, route }) {
           />
         </Row>
       )}
+      <Row wrap gap="sm">
+        {place.vqEnabled && (
+          <Button
+            title="Book VQ"
+            icon={mdiTimerOutline}
+            look="navy"
+            onPress={() => navigation.navigate('BookQueue', { placeId: place.id })}
+            style={styles.action}
+          />
+        )}
+        <AddToItinerary place={place} style={styles.action} />
+      </Row>
       <PlaceShowTimes place={place} />
       <PlaceFacts place={place} />
       <Card>
@@ -78,6 +78,40 @@ export default function PlaceScreen({ navigation, route }) {
         </Text>
         <AccessNotes place={place} />
       </Card>
+    </Screen>
+  );
+}
+
+/** A link or an old itinerary can name a place that the guide has dropped, or has yet to load. */
+function UnlistedPlace({ id }) {
+  const navigation = useNavigation();
+  const lookup = useResource(placeResource(id));
+  const place = lookup.data;
+  if (place && !place.retired) return <PlaceDetail place={place} />;
+
+  return (
+    <Screen title={place?.name ?? 'Place'} subtitle={place && whatAndWhere(place)}>
+      {place || lookup.error?.code === 'notFound' ? (
+        <StateCard
+          icon={place ? mdiMapMarkerOffOutline : mdiMapMarkerQuestionOutline}
+          message={place ? `${place.name} has closed for good.` : 'This place is not in the guide.'}
+          action={{ title: 'Browse the guide', onPress: () => navigation.popTo('Guide') }}
+        />
+      ) : (
+        <ResourceStatus of={lookup} what="this place" />
+      )}
+    </Screen>
+  );
+}
+
+export default function PlaceScreen({ route }) {
+  const places = useResource(placesResource);
+  const place = places.data?.find(({ id }) => id === route.params.id);
+  if (place) return <PlaceDetail place={place} />;
+  if (places.data) return <UnlistedPlace id={route.params.id} />;
+  return (
+    <Screen title="Place">
+      <ResourceStatus of={places} what="this place" />
     </Screen>
   );
 }

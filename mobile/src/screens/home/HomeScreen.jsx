@@ -2,6 +2,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '../../components/Column';
+import { ItineraryCard } from '../../components/home/ItineraryCard';
 import { NewsBanner } from '../../components/home/NewsBanner';
 import { NextShows } from '../../components/home/NextShows';
 import { PlanLinks } from '../../components/home/PlanLinks';
@@ -17,6 +18,7 @@ import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useResource } from '../../hooks/useResource';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { newsResource, placesResource, showTimesResource, waitsResource } from '../../stores/guide';
+import { itinerariesResource } from '../../stores/itineraries';
 import { parkDaysResource, parkResource } from '../../stores/park';
 import { colors, radius, space } from '../../theme';
 
@@ -27,6 +29,7 @@ const SHOWN = [
   placesResource,
   showTimesResource,
   waitsResource,
+  itinerariesResource,
 ];
 const refreshAll = () => Promise.all(SHOWN.map((resource) => resource.refresh()));
 
@@ -58,6 +61,7 @@ export default function HomeScreen() {
           {park.data && <NewsBanner />}
         </Column>
         <Column gap="gutter" style={[styles.sheet, { paddingBottom }]}>
+          <ItineraryCard />
           <PlanLinks />
           <ShortestWaits />
           <NextShows />

@@ -1,0 +1,83 @@
+import { mdiMapMarkerPath, mdiPlus } from '@mdi/js';
+
+import { heightLabel } from '../../../../core/heightRule';
+import { filterPlaces } from '../../../../core/placeFilters';
+import { ChipChoice } from '../../components/ChipChoice';
+import { NoMatches } from '../../components/guide/NoMatches';
+import { PlaceList } from '../../components/guide/PlaceList';
+import { PlaceRow } from '../../components/guide/PlaceRow';
+import { PlaceSearchField } from '../../components/guide/PlaceSearchField';
+import { Icon } from '../../components/Icon';
+import { ResourceStatus } from '../../components/ResourceStatus';
+import { Screen } from '../../components/Screen';
+import { StateCard } from '../../components/StateCard';
+import { PLACE_TYPE_CHOICES } from '../../config/placeLooks';
+import { useAction } from '../../hooks/useAction';
+import { editItinerary, useItineraries } from '../../hooks/useItineraries';
+import { usePlaceFinder } from '../../hooks/usePlaceFinder';
+import { shortDate } from '../../utils/dateText';
+
+export default function AddStopScreen({ navigation, route }) {
+  const { status, plans } = useItineraries();
+  const { places, found, filters, change, clear, list } = usePlaceFinder({ type: null });
+  const plan = plans.find(({ date }) => date === route.params?.date);
+  const showPlan = () => navigation.popTo('Itinerary', plan && { date: plan.date });
+  const [add, busy] = useAction(async (place) => {
+    await editItinerary(plan, { add: place.id });
+    showPlan();
+  });
+
+  if (!plan) {
+    return (
+      <Screen title="Add a stop">
+        <StateCard
+          icon={status.loading ? undefined : mdiMapMarkerPath}
+          message={status.loading ? 'Loading your itinerary…' : 'Open an itinerary to add to it.'}
+          action={{ title: 'Open itinerary', onPress: showPlan }}
+        />
+      </Screen>
+    );
+  }
+
+  const planned = new Set(plan.stops.map(({ placeId }) => placeId));
+  return (
+    <Screen
+      title="Add a stop"
+      subtitle={busy ? 'Adding…' : `To your itinerary for ${shortDate(plan.date)}`}
+      scroll={false}
+      pinned={
+        <>
+          <PlaceSearchField value={filters.text} onChange={(text) => change({ text })} />
+          <ChipChoice
+            label="Type of place"
+            options={PLACE_TYPE_CHOICES}
+            value={filters.type}
+            onChange={(type) => change({ type })}
+          />
+        </>
+      }
+    >
+      <PlaceList
+        ref={list}
+        data={filterPlaces(found, filters).filter(({ id }) => !planned.has(id))}
+        header={<ResourceStatus of={places} what="the guide" />}
+        empty={
+          places.data && (
+            <NoMatches
+              message="Places that are already in your itinerary are left out."
+              onClear={clear}
+            />
+          )
+        }
+        renderItem={({ item: place }) => (
+          <PlaceRow
+            place={place}
+            detail={heightLabel(place)}
+            trailing={<Icon path={mdiPlus} color="orangeInk" />}
+            onPress={() => add(place)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
