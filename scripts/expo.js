@@ -19,6 +19,9 @@ export async function runExpo(args, env = {}) {
     stdio: ['inherit', 2, 2],
     env: { ...process.env, ...EXPO_ENV, ...env },
   });
+  const killOnExit = () => child.kill();
+  process.once('exit', killOnExit);
   const [code] = await once(child, 'exit');
+  process.off('exit', killOnExit);
   if (code !== 0) throw new SetupError(`expo ${args[0]} failed.`);
 }

@@ -50,7 +50,15 @@ let server;
 
 before(async () => {
   const source = process.env.PACKAGE || (await pack());
-  await run('npm', ['install', '--global', '--prefix', prefix, '--prefer-offline', source]);
+  await run('npm', [
+    'install',
+    '--global',
+    '--prefix',
+    prefix,
+    '--prefer-offline',
+    '--loglevel=error',
+    source,
+  ]);
   installedAt = Date.now();
   server = await startDemo();
 });
