@@ -1,1 +1,24 @@
-export default {};
+const queueScreen = (name) => async () => ({
+  default: (await import('../../screens/queue/queueScreens'))[name],
+});
+
+export default {
+  BookQueue: {
+    title: 'Virtual queue',
+    path: 'queue',
+    fullScreen: true,
+    load: queueScreen('BookQueueScreen'),
+  },
+  Reservations: {
+    title: 'My Reservations',
+    path: 'reservations',
+    load: queueScreen('ReservationsScreen'),
+  },
+  Groups: { title: 'Boarding Groups', path: 'groups', load: queueScreen('GroupsScreen') },
+  Group: {
+    title: 'Boarding group',
+    path: 'group/:id?',
+    fullScreen: true,
+    load: queueScreen('GroupScreen'),
+  },
+};

@@ -1,0 +1,15 @@
+/** A slot's or a reservation's return window, in park time. */
+export const windowText = ({ start, end }, parkTime) =>
+  `${parkTime.local(start).time}–${parkTime.local(end).time}`;
+
+/** The holders of some tickets. A ticket that this phone has not saved yet has no name. */
+export const holdersText = (ticketIds, tickets = []) =>
+  ticketIds.map((id) => tickets.find((ticket) => ticket.id === id)?.holderName || 'Guest').join(', ');
+
+/** Rounds up, so that it reads 0 only when the time has come. */
+export function countdownText(ms) {
+  const seconds = Math.ceil(ms / 1000);
+  const minutes = Math.floor(seconds / 60);
+  if (minutes >= 60) return `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  return minutes > 0 ? `${minutes} min ${seconds % 60} s` : `${seconds} s`;
+}
