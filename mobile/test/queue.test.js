@@ -39,7 +39,7 @@ test('a group is made from Tickets, books a ride, and is then locked', async () 
 
   const next = await launchApp({ path: `/group/${groupId}` });
   await next.screen.findByText(/only the name can change/);
-  expect(next.screen.getByRole('button', { name: 'Delete group' })).toBeDisabled();
+  expect(next.screen.getByRole('button', { name: 'Delete group', disabled: true })).toBeTruthy();
 });
 
 test('leaving a group with unsaved changes asks first', async () => {

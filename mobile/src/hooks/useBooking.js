@@ -4,9 +4,10 @@ import { bookSlot, slotsResource } from '../stores/queue';
 import { useAction } from './useAction';
 
 /** Choosing a slot at one ride and confirming it. `refusal` is why the last try failed. */
-export function useBooking({ placeId, party, onBooked, onStale }) {
+export function useBooking({ placeId, partyRequest, onBooked, onStale }) {
   const [slotId, setSlotId] = useState();
   const [refusal, setRefusal] = useState();
+  const forgetRefusal = () => setRefusal(undefined);
 
   function refused({ code, status, message }) {
     if (code === 'slotFull') {
@@ -21,14 +22,14 @@ export function useBooking({ placeId, party, onBooked, onStale }) {
   }
 
   const [confirm, busy] = useAction(async () => {
-    setRefusal(undefined);
-    onBooked(await bookSlot({ slotId, ...party.request }));
+    forgetRefusal();
+    onBooked(await bookSlot({ slotId, ...partyRequest }));
   }, refused);
 
   function choose(id) {
     setSlotId(id);
-    setRefusal(undefined);
+    forgetRefusal();
   }
 
-  return { slotId, choose, confirm, busy, refusal };
+  return { slotId, choose, confirm, busy, refusal, forgetRefusal };
 }

@@ -4,7 +4,9 @@ export const windowText = ({ start, end }, parkTime) =>
 
 /** The holders of some tickets. A ticket that this phone has not saved yet has no name. */
 export const holdersText = (ticketIds, tickets = []) =>
-  ticketIds.map((id) => tickets.find((ticket) => ticket.id === id)?.holderName || 'Guest').join(', ');
+  ticketIds
+    .map((id) => tickets.find((ticket) => ticket.id === id)?.holderName || 'Guest')
+    .join(', ');
 
 /** Rounds up, so that it reads 0 only when the time has come. */
 export function countdownText(ms) {

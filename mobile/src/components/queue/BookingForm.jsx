@@ -41,13 +41,28 @@ export function BookingForm({ title, place, tickets, queue, onChangeRide, onBook
   const groups = queue.groups.filter(({ visitDate }) => visitDate === clock.today);
   const [choice, setChoice] = useState({ alone: groups.length === 0 });
   const party = partyFrom(choice, groups, tickets);
-  const booking = useBooking({ placeId: place.id, party, onBooked, onStale: status.refresh });
+  const booking = useBooking({
+    placeId: place.id,
+    partyRequest: party?.request,
+    onBooked,
+    onStale: status.refresh,
+  });
 
   const open = slots.data?.filter((slot) => !hasEnded(slot, clock.now) && placesLeft(slot) > 0);
   const slot = open?.find(({ id }) => id === booking.slotId);
   const clash = party && !booking.busy && clashOf(party, queue.active, tickets);
   const shortfall = party && slot && shortfallOf(slot, party);
   const problem = !clash && (shortfall || booking.refusal);
+
+  function chooseParty(next) {
+    setChoice(next);
+    booking.forgetRefusal();
+  }
+
+  function openReservations() {
+    booking.forgetRefusal();
+    navigation.navigate('Reservations');
+  }
 
   const footer = (
     <>
@@ -65,14 +80,14 @@ export function BookingForm({ title, place, tickets, queue, onChangeRide, onBook
     <Screen title={title} footer={footer} onRefresh={slots.refresh}>
       <ResourceStatus of={status} what="your tickets" />
       <RideChoice place={place} action="Change" onPress={onChangeRide} />
-      <PartyChoice groups={groups} tickets={tickets} value={choice} onChange={setChoice} />
+      <PartyChoice groups={groups} tickets={tickets} value={choice} onChange={chooseParty} />
       {Boolean(clash) && (
         <>
           <Notice tone="red" text={clash} />
           <Button
             title="My Reservations"
             look="secondary"
-            onPress={() => navigation.navigate('Reservations')}
+            onPress={openReservations}
           />
         </>
       )}

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { shortDate } from '../../utils/dateText';
 import { holdersText, windowText } from '../../utils/queueText';
 import { Badge } from '../Badge';
@@ -18,7 +20,7 @@ export function ReservationCard({ reservation, status, tickets, parkTime, today,
   return (
     <Card>
       <Row spread wrap gap="sm">
-        <Text variant="strong" heading style={{ flexShrink: 1 }}>
+        <Text variant="strong" heading style={styles.name}>
           {reservation.placeName}
         </Text>
         <Badge {...LOOKS[status]} />
@@ -32,3 +34,5 @@ export function ReservationCard({ reservation, status, tickets, parkTime, today,
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });
