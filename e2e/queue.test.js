@@ -36,7 +36,7 @@ test('acceptance 6: three tickets make a group, and one for another date is reje
   const { page } = await openAt(t, guest, '/tickets');
   await see(page, 'Dan');
   await shot(page, 'queue-tickets');
-  await press(page, 'Boarding Groups');
+  await press(page, /^Boarding Groups/);
   await see(page, 'No groups yet');
   await press(page, 'New group');
   for (const name of [/^Ann/, /^Ben/, /^Cat/]) await press(page, name, 'checkbox');
@@ -69,7 +69,7 @@ test('acceptance 7: a group of three is refused a slot with one place left', asy
   const { page } = await openAt(t, guest, '/queue');
   await see(page, 'Pyroclast');
   await shot(page, 'queue-rides');
-  await press(page, 'Book: Pyroclast');
+  await press(page, /^Pyroclast/);
   await press(page, /^Family/, 'radio');
   await press(page, /^11:15–11:30 1 place left/, 'radio');
   await see(page, 'That slot has only 1 place left, and there are 3 of you.');
@@ -96,7 +96,7 @@ test('a slot that fills during confirmation says so, and the list is reloaded', 
 test('acceptance 8: a second booking is blocked until the first is cancelled', async (t) => {
   const guest = await family();
   const { page } = await openAt(t, guest, '/queue?placeId=mainspring');
-  await press(page, 'Ben', 'radio');
+  await press(page, /^Ben/, 'radio');
   await press(page, /^12:00–12:15/, 'radio');
   await press(page, 'Confirm 12:00–12:15');
   await see(page, 'You are in the queue');
@@ -105,8 +105,8 @@ test('acceptance 8: a second booking is blocked until the first is cancelled', a
   await see(page, /Starts in 5\d min/);
 
   await press(page, 'Book a ride');
-  await press(page, 'Book: Ashwing');
-  await press(page, 'Ben', 'radio');
+  await press(page, /^Ashwing/);
+  await press(page, /^Ben/, 'radio');
   await see(page, 'Ben already has a reservation for Mainspring.');
   await shot(page, 'queue-blocked');
   assert.ok(await confirmButton(page).isDisabled());

@@ -23,8 +23,8 @@ async function bookNoon(guest, party) {
 test('a group is made from Tickets, books a ride, and is then locked', async () => {
   const { guest, ticketIds } = await guestWith(['Ann', 'Ben']);
   const { screen, press, fireEvent } = await launchApp({ path: '/tickets', guest });
-  await press('Virtual queue');
-  await press('Book: Ashwing');
+  await press(/^Virtual queue/);
+  await press(/^Ashwing/);
   await press('New group');
   fireEvent.changeText(await screen.findByLabelText('Group name'), 'Both');
   await press(/Ann/, 'checkbox');

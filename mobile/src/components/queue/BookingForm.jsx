@@ -79,16 +79,12 @@ export function BookingForm({ title, place, tickets, queue, onChangeRide, onBook
   return (
     <Screen title={title} footer={footer} onRefresh={slots.refresh}>
       <ResourceStatus of={status} what="your tickets" />
-      <RideChoice place={place} action="Change" onPress={onChangeRide} />
+      <RideChoice place={place} chosen onPress={onChangeRide} />
       <PartyChoice groups={groups} tickets={tickets} value={choice} onChange={chooseParty} />
       {Boolean(clash) && (
         <>
           <Notice tone="red" text={clash} />
-          <Button
-            title="My Reservations"
-            look="secondary"
-            onPress={openReservations}
-          />
+          <Button title="My Reservations" look="secondary" onPress={openReservations} />
         </>
       )}
       {party && !clash && (

@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { holdersText } from '../../utils/queueText';
 import { Card } from '../Card';
-import { ChipChoice } from '../ChipChoice';
 import { ChoiceRow } from '../ChoiceRow';
-import { Column } from '../Column';
 import { Section } from '../Section';
 import { Text } from '../Text';
 
@@ -16,12 +14,6 @@ export function partyFrom({ groupId, alone, ticketId }, groups, tickets) {
   return alone && own ? { ticketIds: [own.id], request: { ticketIds: [own.id] } } : undefined;
 }
 
-/** Holders who share a name are told apart by the code on their tickets. */
-function ticketOption({ id, holderName, shortCode }, tickets) {
-  const shared = tickets.some((other) => other.id !== id && other.holderName === holderName);
-  return { value: id, title: shared ? `${holderName} · ${shortCode}` : holderName };
-}
-
 /** One of today's groups, or "only me" and then which ticket. */
 export function PartyChoice({ groups, tickets, value, onChange }) {
   const navigation = useNavigation();
@@ -29,8 +21,7 @@ export function PartyChoice({ groups, tickets, value, onChange }) {
   const newGroup = { title: 'New group', onPress: () => navigation.navigate('Group') };
   return (
     <Section title="Who is riding?" action={several && newGroup}>
-      <Card>
-        <Column gap="md" role="radiogroup" aria-label="Who is riding?">
+      <Card role="radiogroup" aria-label="Who is riding?">
           {groups.map(({ id, name, ticketIds }) => (
             <ChoiceRow
               key={id}
@@ -47,20 +38,16 @@ export function PartyChoice({ groups, tickets, value, onChange }) {
             chosen={Boolean(value.alone)}
             onChange={() => onChange({ alone: true, ticketId: value.ticketId })}
           />
-        </Column>
-        {value.alone && several && (
-          <>
-            <Text variant="label">Which ticket is yours?</Text>
-            <ChipChoice
-              wrap
-              label="Which ticket is yours?"
-              options={tickets.map((ticket) => ticketOption(ticket, tickets))}
-              value={value.ticketId}
-              onChange={(ticketId) => onChange({ alone: true, ticketId })}
-            />
-          </>
-        )}
+        
       </Card>
+        {value.alone && several && (
+          <Card role="radiogroup" aria-label="Which ticket is yours?">
+            <Text variant="overline" color="orangeInk">Which ticket is yours?</Text>
+            {tickets.map(({ id, holderName, productName, shortCode }) => (
+              <ChoiceRow key={id} role="radio" title={holderName} detail={`${productName} · ${shortCode}`} chosen={value.ticketId === id} onChange={() => onChange({ alone: true, ticketId: id })} />
+            ))}
+          </Card>
+        )}
     </Section>
   );
 }

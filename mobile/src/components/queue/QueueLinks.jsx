@@ -18,7 +18,6 @@ export function QueueLinks({ clock: { now, parkTime } }) {
   return (
     <Card>
       <MenuRow
-        label="Virtual queue"
         title="Virtual queue"
         detail="Book a time to ride"
         icon={mdiRun}
@@ -37,7 +36,6 @@ export function QueueLinks({ clock: { now, parkTime } }) {
         onPress={() => navigation.navigate('Reservations')}
       />
       <MenuRow
-        label="Boarding Groups"
         title="Boarding Groups"
         detail="Book rides together"
         icon={mdiAccountGroupOutline}

@@ -24,7 +24,7 @@ function RideList({ rides, onChoose }) {
     return <StateCard icon={mdiRun} title="No rides to book" message={message} />;
   }
   return rides.map((ride) => (
-    <RideChoice key={ride.id} place={ride} action="Book" onPress={() => onChoose(ride.id)} />
+    <RideChoice key={ride.id} place={ride} onPress={() => onChoose(ride.id)} />
   ));
 }
 
