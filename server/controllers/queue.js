@@ -9,8 +9,6 @@ import { cancelReservation, reservationsOf } from '../services/reservations.js';
 import { scanAtRide } from '../services/rideScans.js';
 import { addSlot, knownPlace, slotRecords, slotsOn } from '../services/slots.js';
 
-const GATHER_MS = 5;
-
 /** With the ride's name, which the guide no longer lists once the ride is retired. */
 const recordOf = (reservation) => ({
   ...reservationRecord(reservation, now()),
@@ -18,7 +16,7 @@ const recordOf = (reservation) => ({
 });
 
 /** Everyone who is looking at a ride shares one count, which begins after they asked. */
-const todaysSlots = gather(GATHER_MS, async (placeId, calls) => {
+const todaysSlots = gather({ waitMs: 5 }, async (placeId, calls) => {
   const snapshot = new Snapshot(await slotRecords(await slotsOn(knownPlace(placeId), today())));
   for (const { resolve } of calls) resolve(snapshot);
 });

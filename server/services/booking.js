@@ -12,7 +12,7 @@ import { partyOf, readParties, recheck } from './parties.js';
 import { markMissed } from './reservations.js';
 import { checkHasQueue, freeSeats, slotById } from './slots.js';
 
-const GATHER_MS = 20;
+const GATHERING = { waitMs: 20, rushMs: 200 };
 const MAX_ROUNDS = 100;
 
 /** Each of these tickets' active reservation, by ticket id. */
@@ -140,7 +140,7 @@ async function bookRound(slotId, calls) {
   });
 }
 
-const joinBatch = gather(GATHER_MS, async (slotId, calls) => {
+const joinBatch = gather(GATHERING, async (slotId, calls) => {
   let waiting = calls;
   for (let round = 0; waiting.length > 0; round += 1) {
     if (round === MAX_ROUNDS) {

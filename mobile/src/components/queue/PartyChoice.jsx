@@ -22,32 +22,40 @@ export function PartyChoice({ groups, tickets, value, onChange }) {
   return (
     <Section title="Who is riding?" action={several && newGroup}>
       <Card role="radiogroup" aria-label="Who is riding?">
-          {groups.map(({ id, name, ticketIds }) => (
+        {groups.map(({ id, name, ticketIds }) => (
+          <ChoiceRow
+            key={id}
+            role="radio"
+            title={name}
+            detail={holdersText(ticketIds, tickets)}
+            chosen={value.groupId === id}
+            onChange={() => onChange({ groupId: id })}
+          />
+        ))}
+        <ChoiceRow
+          role="radio"
+          title="Only me"
+          chosen={Boolean(value.alone)}
+          onChange={() => onChange({ alone: true, ticketId: value.ticketId })}
+        />
+      </Card>
+      {value.alone && several && (
+        <Card role="radiogroup" aria-label="Which ticket is yours?">
+          <Text variant="overline" color="orangeInk">
+            Which ticket is yours?
+          </Text>
+          {tickets.map(({ id, holderName, productName, shortCode }) => (
             <ChoiceRow
               key={id}
               role="radio"
-              title={name}
-              detail={holdersText(ticketIds, tickets)}
-              chosen={value.groupId === id}
-              onChange={() => onChange({ groupId: id })}
+              title={holderName}
+              detail={`${productName} · ${shortCode}`}
+              chosen={value.ticketId === id}
+              onChange={() => onChange({ alone: true, ticketId: id })}
             />
           ))}
-          <ChoiceRow
-            role="radio"
-            title="Only me"
-            chosen={Boolean(value.alone)}
-            onChange={() => onChange({ alone: true, ticketId: value.ticketId })}
-          />
-        
-      </Card>
-        {value.alone && several && (
-          <Card role="radiogroup" aria-label="Which ticket is yours?">
-            <Text variant="overline" color="orangeInk">Which ticket is yours?</Text>
-            {tickets.map(({ id, holderName, productName, shortCode }) => (
-              <ChoiceRow key={id} role="radio" title={holderName} detail={`${productName} · ${shortCode}`} chosen={value.ticketId === id} onChange={() => onChange({ alone: true, ticketId: id })} />
-            ))}
-          </Card>
-        )}
+        </Card>
+      )}
     </Section>
   );
 }
