@@ -2,7 +2,10 @@ const path = require('node:path');
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+// Where source maps are uploaded, Sentry's version stamps each bundle with the id of its map.
+const config = process.env.SENTRY_PROJECT
+  ? require('@sentry/react-native/metro').getSentryExpoConfig(__dirname)
+  : getDefaultConfig(__dirname);
 
 config.watchFolders = [...config.watchFolders, path.join(__dirname, '../core')];
 config.resolver.assetExts.push('pmtiles', 'pbf');

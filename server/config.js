@@ -30,6 +30,9 @@ const settings = z.object({
   PAYMENT_PUBLIC_KEY: parsedBy(parsePaymentKey),
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   CORS_ORIGINS: z.string().default(''),
+  EXPO_PUBLIC_SENTRY_DSN: z
+    .url({ protocol: /^https?$/, error: 'is not an address like https://key@host/project' })
+    .optional(),
 });
 
 /** The variables that are set. An empty one counts as unset. */
@@ -55,5 +58,6 @@ export function readConfig(env, mode) {
     paymentKey: data.PAYMENT_PUBLIC_KEY,
     trustProxy: data.TRUST_PROXY,
     corsOrigins: data.CORS_ORIGINS.split(/[\s,]+/).filter(Boolean),
+    crashReportOrigin: data.EXPO_PUBLIC_SENTRY_DSN && new URL(data.EXPO_PUBLIC_SENTRY_DSN).origin,
   };
 }

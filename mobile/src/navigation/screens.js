@@ -1,11 +1,12 @@
 import { TABS } from '../config/tabs';
+import { crashProof } from './crashProof';
 import { onDemand } from './onDemand';
 import { ROUTES } from './routes';
 
 const all = Object.entries(ROUTES).map(([name, route]) => ({
   ...route,
   name,
-  screen: route.screen ?? onDemand(route.title, route.load),
+  screen: crashProof(route.title, route.screen ?? onDemand(route.title, route.load)),
 }));
 const isTab = ({ name }) => TABS.some((tab) => tab.name === name);
 
