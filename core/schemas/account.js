@@ -45,6 +45,16 @@ export const profileChangesSchema = z
   })
   .partial();
 
+export const isNewEmail = (typed, user) => typed.trim().toLowerCase() !== user.email;
+
+export const profileFormSchema = (user) =>
+  z
+    .object({ displayName: displayNameSchema, email: emailSchema, currentPassword: z.string() })
+    .refine(({ email, currentPassword }) => currentPassword || !isNewEmail(email, user), {
+      path: ['currentPassword'],
+      error: 'Enter your password.',
+    });
+
 export const passwordChangeSchema = z.object({
   currentPassword: currentPasswordSchema,
   newPassword: newPasswordSchema,

@@ -1,5 +1,6 @@
 import { Session } from '../models/Session.js';
 import { User, userRecord } from '../models/User.js';
+import { deleteAccount } from '../services/accountDeletion.js';
 import {
   accountOf,
   changePassword,
@@ -45,3 +46,5 @@ export async function editProfile({ body: { pushToken, ...changes }, ...caller }
   if (pushToken !== undefined) await keepPushToken(caller, pushToken);
   return profileOf(user, caller);
 }
+
+export const closeAccount = ({ userId }) => deleteAccount(userId);

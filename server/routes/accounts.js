@@ -60,4 +60,10 @@ export default [
     body: profileChangesSchema,
     handle: accounts.editProfile,
   },
+  {
+    call: 'DELETE /me',
+    summary: 'Delete the account. Orders stay, anonymised, and tickets stay good at the gate',
+    access: 'guest',
+    handle: accounts.closeAccount,
+  },
 ];

@@ -37,6 +37,13 @@ function countFailure(_id) {
 export const forgetFailures = (secret, email) =>
   FailedAttempts.collection.deleteOne({ _id: idOf(secret, email) });
 
+/** For the transaction that deletes an account. */
+export const forgetAllFailures = (email, session) =>
+  FailedAttempts.collection.deleteMany(
+    { _id: { $in: ['password', 'resetCode'].map((secret) => idOf(secret, email)) } },
+    { session },
+  );
+
 /**
  * Resolves to what `guess()` does, and counts a falsy result against the address, whether or not
  * it has an account. The count is in the database, so every process shares it.

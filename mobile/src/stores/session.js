@@ -1,12 +1,13 @@
 import { create } from 'zustand';
 
-import { getProfile, patchProfile, postSignOut } from '../api/account';
+import { deleteProfile, getProfile, patchProfile, postSignOut } from '../api/account';
 import { httpHooks } from '../api/http';
 import { readSaved, removeSaved, save } from '../device/storage';
 import { tokenVault } from '../device/tokenVault';
 
 const PROFILE_KEY = 'profile';
 const GUESTS = 'guest/';
+const DELETION_SENT = 'deletion-sent';
 
 /**
  * `user` is whose tickets this phone holds, and `token` is whether they are signed in. A refused
@@ -46,7 +47,14 @@ httpHooks.onTokenRefused = (token) => {
   if (token !== useSession.getState().token) return;
   useSession.setState({ token: null });
   tokenVault.clear().catch(ignore);
+  finishDeletion().catch(ignore);
 };
+
+/** A token that is refused after a deletion was sent means that only the reply was lost. */
+async function finishDeletion() {
+  const sent = await readSaved(guestKey(useSession.getState().user.id, DELETION_SENT));
+  if (sent && !useSession.getState().token) await forgetGuest();
+}
 
 /** Shows and saves a newer copy of the signed-in guest's profile. */
 export async function keepProfile(user) {
@@ -60,7 +68,9 @@ export async function refreshProfile() {
   const asked = useSession.getState().user;
   const user = await getProfile().catch(ignore);
   // A change that was saved meanwhile is newer than this reply.
-  if (user && useSession.getState().user === asked) await keepProfile(user);
+  if (!user || useSession.getState().user !== asked) return;
+  await keepProfile(user);
+  await removeSaved((key) => key === guestKey(user.id, DELETION_SENT)).catch(ignore);
 }
 
 let lastUpdate = Promise.resolve();
@@ -86,13 +96,24 @@ export async function beginSession({ token, user }) {
   await tokenVault.write(JSON.stringify({ userId: user.id, token })).catch(ignore);
 }
 
-/** Signs out on purpose, which also removes the guest's tickets from this phone. */
-export async function endSession() {
-  const { token } = useSession.getState();
+async function forgetGuest() {
   useSession.setState({ known: true, token: null, user: null });
-  if (token) postSignOut(token).catch(ignore);
   await Promise.allSettled([
     tokenVault.clear(),
     removeSaved((key) => key === PROFILE_KEY || key.startsWith(GUESTS)),
   ]);
+}
+
+/** Signs out on purpose, which also removes the guest's tickets from this phone. */
+export async function endSession() {
+  const { token } = useSession.getState();
+  if (token) postSignOut(token).catch(ignore);
+  await forgetGuest();
+}
+
+/** Deletes the account, then all that this phone holds of it. A refusal leaves both as they were. */
+export async function deleteAccount() {
+  await save(guestKey(useSession.getState().user.id, DELETION_SENT), true).catch(ignore);
+  await deleteProfile();
+  await forgetGuest();
 }

@@ -1,22 +1,31 @@
+import { useWatch } from 'react-hook-form';
+
 import { useServerForm } from '../../hooks/useServerForm';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { FormField } from '../FormField';
 import { Notice } from '../Notice';
 
-/** A card of `fields` that `schema` checks and `send` submits. Enter moves on, then submits. */
-export function AccountForm({ schema, fields, send, action, note, children }) {
-  const defaultValues = Object.fromEntries(fields.map(({ name }) => [name, '']));
+/**
+ * A card of `fields` that `schema` checks and `send` submits. Enter moves on, then submits. A field
+ * with `shownWhen(values)` appears only while that holds.
+ */
+export function AccountForm({ schema, fields, startWith, send, action, note, children }) {
+  const defaultValues = Object.fromEntries(
+    fields.map(({ name }) => [name, startWith?.[name] ?? '']),
+  );
   const { control, setFocus, submit, busy, refusal } = useServerForm({
     schema,
     defaultValues,
     send,
   });
+  const values = useWatch({ control });
+  const shown = fields.filter(({ shownWhen }) => shownWhen?.(values) ?? true);
   return (
     <Card>
       {Boolean(note) && <Notice text={note} />}
-      {fields.map((field, index) => {
-        const next = fields[index + 1];
+      {shown.map(({ shownWhen, ...field }, index) => {
+        const next = shown[index + 1];
         return (
           <FormField
             key={field.name}

@@ -1,4 +1,4 @@
-import { mdiShareVariantOutline } from '@mdi/js';
+import { mdiDownloadOutline, mdiShareVariantOutline } from '@mdi/js';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,18 @@ import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { PICTURE, TicketPicture } from './TicketPicture';
 
-export function ShareDialog({ ticket, parkName, onClose }) {
+const WORDING = {
+  send: {
+    verb: 'Send',
+    icon: mdiShareVariantOutline,
+    advice: 'send it only to someone in your party',
+  },
+  save: { verb: 'Save', icon: mdiDownloadOutline, advice: 'keep it where only you can see it' },
+};
+
+/** Hands a ticket's picture to the phone's share sheet, to `send` or to `save`. */
+export function ShareDialog({ ticket, parkName, purpose = 'send', onClose }) {
+  const { verb, icon, advice } = WORDING[purpose];
   const picture = useRef(null);
   const [failure, setFailure] = useState();
   const [send, busy] = useAction(async () => {
@@ -25,16 +36,15 @@ export function ShareDialog({ ticket, parkName, onClose }) {
   }, setFailure);
 
   return (
-    <Dialog title="Send this ticket" onClose={onClose}>
-      <View accessible role="img" aria-label="The picture to send" style={styles.preview}>
+    <Dialog title={`${verb} this ticket`} onClose={onClose}>
+      <View accessible role="img" aria-label={`The picture to ${purpose}`} style={styles.preview}>
         <TicketPicture ref={picture} ticket={ticket} parkName={parkName} />
       </View>
       <Text color="muted">
-        The code admits one person, once. Whoever shows it first gets in, so send it only to someone
-        in your party.
+        The code admits one person, once. Whoever shows it first gets in, so {advice}.
       </Text>
-      {failure && <Notice tone="red" text="We could not send the picture. Try again." />}
-      <Button title="Send picture" icon={mdiShareVariantOutline} busy={busy} onPress={send} />
+      {failure && <Notice tone="red" text={`We could not ${purpose} the picture. Try again.`} />}
+      <Button title={`${verb} picture`} icon={icon} busy={busy} onPress={send} />
       <Button title="Cancel" look="quiet" onPress={onClose} />
     </Dialog>
   );

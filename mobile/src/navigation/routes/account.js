@@ -4,6 +4,12 @@ const formScreen = (name) => async () => ({
 
 export default {
   Me: { title: 'Me', path: 'me', load: () => import('../../screens/account/MeScreen') },
+  EditProfile: { title: 'Edit profile', path: 'profile', load: formScreen('EditProfileScreen') },
+  DeleteAccount: {
+    title: 'Delete account',
+    path: 'delete-account',
+    load: formScreen('DeleteAccountScreen'),
+  },
   ChangePassword: {
     title: 'Change password',
     path: 'password',

@@ -1,10 +1,11 @@
+import { AccountMenu } from '../../components/account/AccountMenu';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { MenuRow } from '../../components/MenuRow';
+import { NotificationSettings } from '../../components/notifications/NotificationSettings';
 import { Screen } from '../../components/Screen';
 import { SignInPrompt } from '../../components/SignInPrompt';
 import { Text } from '../../components/Text';
-import { ACCOUNT_MENU } from '../../config/accountMenu';
+import { ACCOUNT_MENU, VISIT_MENU } from '../../config/accountMenu';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { confirm } from '../../stores/confirmation';
 import { endSession, useSession } from '../../stores/session';
@@ -19,7 +20,7 @@ async function signOut() {
   if (agreed) await endSession();
 }
 
-export default function MeScreen({ navigation }) {
+export default function MeScreen() {
   const user = useSession((state) => state.user);
   const signedIn = useSignedIn();
   return (
@@ -33,11 +34,11 @@ export default function MeScreen({ navigation }) {
         </Card>
       )}
       {signedIn && (
-        <Card>
-          {ACCOUNT_MENU.map(({ route, ...row }) => (
-            <MenuRow key={route} {...row} onPress={() => navigation.navigate(route)} />
-          ))}
-        </Card>
+        <>
+          <AccountMenu rows={VISIT_MENU} />
+          <NotificationSettings />
+          <AccountMenu rows={ACCOUNT_MENU} />
+        </>
       )}
       {!signedIn && <SignInPrompt reason="Sign in to buy tickets and see your orders." />}
       {user && <Button title="Sign out" look="danger" onPress={signOut} />}
