@@ -46,7 +46,7 @@ export async function askPermission() {
   if (!granted) await save(ASKED_KEY, true);
 }
 
-/** Shows a notification at `at`, or now. It replaces any other with its id. */
+/** Shows a notification at `at`, or now. */
 export async function notify(notification) {
   const { id, channel: channelId, title, body, path, at = 0 } = notification;
   const system = await library();

@@ -45,7 +45,9 @@ async function wantedReminders() {
 /** One that is past and not waiting has had its moment, or was booked inside its window. */
 function needsScheduling({ at }, existing) {
   if (!existing) return at > Date.now();
-  return !existing.shown && Math.abs(existing.at - at) > DRIFT_MS;
+  // Android's alarms and a sleeping browser's timers can both run late.
+  const overdue = at < Date.now() - DRIFT_MS;
+  return !existing.shown && (overdue || Math.abs(existing.at - at) > DRIFT_MS);
 }
 
 async function matchReminders() {
@@ -57,7 +59,9 @@ async function matchReminders() {
   }
   for (const reminder of wanted) {
     const twin = existing.find(({ id }) => id === reminder.id);
-    if (needsScheduling(reminder, twin)) await notify(reminder);
+    if (!needsScheduling(reminder, twin)) continue;
+    if (twin) await withdraw(twin.id);
+    await notify(reminder);
   }
 }
 

@@ -42,7 +42,6 @@ export const expoNotifications = {
     return permissions();
   },
   async scheduleNotificationAsync(request) {
-    centre().waiting.delete(request.identifier);
     centre()[request.trigger.date ? 'waiting' : 'shown'].set(request.identifier, request);
   },
   getAllScheduledNotificationsAsync: async () => [...centre().waiting.values()],
