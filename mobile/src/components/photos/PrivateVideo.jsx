@@ -11,7 +11,15 @@ import { PrivatePicture } from './PrivatePicture';
 function Player({ source, onError }) {
   const player = useVideoPlayer(source);
   useEventListener(player, 'statusChange', ({ status }) => status === 'error' && onError());
-  return <VideoView player={player} playsInline contentFit="contain" style={styles.video} />;
+  return (
+    <VideoView
+      player={player}
+      playsInline
+      fullscreenOptions={{ enable: true }}
+      contentFit="contain"
+      style={styles.video}
+    />
+  );
 }
 
 /** A video's preview, streamed and never cached. Leaving the screen stops it. `style` sizes it. */

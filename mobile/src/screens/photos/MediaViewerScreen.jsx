@@ -40,9 +40,7 @@ function Viewer({ item, clock: { parkTime, now } }) {
       </Row>
       {item.unlocked && (
         <>
-          <Text color="muted">
-            What you download, share or print is in full quality, with no watermark.
-          </Text>
+          <Text color="muted">Your copy is in full quality, with no watermark.</Text>
           <OriginalActions item={item} printable={item.kind === 'photo' && sellsPrints} />
         </>
       )}
