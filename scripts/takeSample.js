@@ -11,10 +11,13 @@ import { emptyDatabase, scratchDir, withDatabase } from '../server/test/support/
 import { bodyOf } from '../server/test/support/sales.js';
 import { answerTo, SAMPLE_PARK, SAMPLES } from '../server/test/support/samples.js';
 import { spawnServer } from '../server/test/support/servers.js';
+import { until } from '../server/test/support/until.js';
 import { runPhone } from './sample/phone.js';
+import { enjoyRides } from './sample/rides.js';
 import { sellTickets, sellYesterday } from './sample/tickets.js';
 
 const YESTERDAY = '2027-07-09T02:00:00Z';
+const NEWS_TIME = '2027-07-09T03:00:00Z';
 const TODAY = '2027-07-10T02:00:00Z';
 
 const [name = ''] = process.argv.slice(2);
@@ -50,13 +53,17 @@ async function dump(db) {
   );
 }
 
-/** The park as it was the day before, with a place that has since been retired. */
+/** The park as it was the day before, with a place and a news item that have since gone. */
 function earlierPark() {
   const dir = scratchDir();
   cpSync(SAMPLE_PARK, dir, { recursive: true });
   const sheet = path.join(dir, 'places.csv');
   const retired = `swings,ride,family,Swings,Hill,35.0005,139.0010${','.repeat(14)}\n`;
   writeFileSync(sheet, readFileSync(sheet) + retired);
+  const file = path.join(dir, 'park.json');
+  const settings = JSON.parse(readFileSync(file));
+  settings.news.push({ ...settings.news[0], id: 'gone', startsAt: NEWS_TIME, endsAt: TODAY });
+  writeFileSync(file, JSON.stringify(settings));
   return dir;
 }
 
@@ -73,23 +80,29 @@ let server;
 try {
   server = await spawnServer({ ...env, PARK_DIR: earlierPark(), DEMO_NOW: YESTERDAY });
   const earlier = await sellYesterday(server);
+  await server.setClock(NEWS_TIME);
+  await withDatabase(database.url, (db) =>
+    until(() => db.collection('newshandouts').findOne({ done: true })),
+  );
   await server.stop();
 
   const secrets = { ...secretsIn(env.DATA_DIR), OPERATOR_KEY };
   secrets.TICKET_KEYS = `${generateTicketKey(2)},${secrets.TICKET_KEYS}`;
   server = await spawnServer({ ...env, ...secrets, PARK_DIR: SAMPLE_PARK, DEMO_NOW: TODAY });
-  const { guest, codes, calls, screens } = await sellTickets(server, earlier);
-  const phone = runPhone(server, guest, screens);
+  const sales = await sellTickets(server, earlier);
+  const rides = await enjoyRides(server, sales);
+  const phone = runPhone(server, sales.guest, [...sales.screens, ...rides.screens]);
 
   const { now } = await bodyOf(server.visitor.get('/park'));
   const clocks = { parkNow: now, realNow: new Date() };
   const pack = await bodyOf(server.operator.get('/operator/gate-pack'));
   save('secrets.json', secrets, 1);
   save('phone.json', { ...clocks, ...phone }, 2);
-  save('codes.json', { codes, pack }, 2);
+  save('codes.json', { codes: sales.codes, pack }, 2);
   save('database.json', await withDatabase(database.url, dump), 3);
   const answered = [];
-  for (const call of calls) answered.push(await record(server.url, call));
+  for (const call of [...rides.calls, ...sales.calls])
+    answered.push(await record(server.url, call));
   save('calls.json', { ...clocks, calls: answered }, 2);
   cpSync(draft, path.join(SAMPLES, name), { recursive: true });
 } finally {

@@ -50,5 +50,11 @@ describe.each(readdirSync(SAMPLES))('the phone of the sample %s, with no network
     const { isPaymentInDoubt, purchasesResource } = require('../src/stores/checkout');
     await purchasesResource.restore();
     expect(isPaymentInDoubt()).toBe(true);
+
+    // The first release had no notifications.
+    const pushToken = sample.storage['park-guide/push-token']?.value;
+    if (!pushToken) return;
+    expect(await require('../src/device/push').registerForPush()).toBe(pushToken);
+    expect(await require('../src/device/notifications').readPermission()).toBe('denied');
   });
 });

@@ -2,6 +2,7 @@
 import { writeFileSync } from 'node:fs';
 
 import { launchApp } from './app';
+import { centre } from './notificationCentre';
 import { phone } from './phone';
 
 const { email, password, screens, out } = JSON.parse(process.env.SAMPLE_VISIT);
@@ -25,6 +26,9 @@ test('a guest uses the app, and is interrupted while paying', async () => {
   await app.press('Favourite', 'checkbox');
   await saved(app, 'favourites');
   await require('../../src/stores/walking').chooseStepFree(true);
+  await require('../../src/device/push').registerForPush();
+  centre().answer = 'denied';
+  await require('../../src/stores/notificationPermission').askToNotify();
 
   app = await launchApp({ path: '/shop' });
   await app.press('Add Day ticket');
