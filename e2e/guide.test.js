@@ -104,7 +104,9 @@ test('only a place with a virtual queue offers to book it', async (t) => {
   const plain = await phone.open('/places/orrery');
   await see(plain, 'Add to itinerary');
   assert.equal(await plain.getByText('Book VQ').count(), 0);
-  await see(await phone.open('/places/pyroclast'), 'Book VQ');
+  const page = await phone.open('/places/pyroclast');
+  await press(page, 'Book VQ');
+  await page.waitForURL('/queue?placeId=pyroclast');
 });
 
 test('Kings Island lists 133 places, and Orion needs 137 cm', needsRealData, async (t) => {

@@ -12,10 +12,10 @@ function suitsParty(visit, place) {
   return visit.termsOf(place).fitsParty && (visit.prefs.withChildren || !forChildrenOnly);
 }
 
-/** Leaves out what no path leads to, unless the map knows no way to anything. */
+/** Leaves out what no path leads to, unless the map knows no way to most of the park. */
 function withinReach({ entrance, walks }, places) {
-  const reached = entrance ? places.filter((place) => walks.hasPath(entrance, place)) : [];
-  return reached.some(isAttraction) ? reached : places;
+  const reached = places.filter((place) => walks.hasPath(entrance ?? places[0], place));
+  return reached.length > places.length / 2 ? reached : places;
 }
 
 /**

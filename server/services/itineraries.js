@@ -61,9 +61,12 @@ export async function planItinerary(userId, { date, prefs }) {
   }
   const stops = planStops(visit);
   if (stops.length === 0) {
+    const heights = prefs.withChildren
+      ? ' Rides whose height limit is not known are left out.'
+      : '';
     throw refusal(
       'nothingFits',
-      'Nothing open fits those answers. Try an earlier time or another day.',
+      `Nothing open fits those answers. Try another time or day.${heights}`,
     );
   }
   const saved = await Itinerary.findOneAndUpdate(

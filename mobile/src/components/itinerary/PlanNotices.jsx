@@ -7,6 +7,7 @@ export function PlanNotices({ plan: { stops, prefs }, day, placesById }) {
   const troubled = ahead.filter(({ problem }) => problem).length;
   const eats = ({ placeId, mealAt }) => mealAt || placesById.get(placeId)?.type === 'dining';
   const unfed = prefs.dining !== 'none' && stops.length > 0 && !stops.some(eats);
+  const onlyAMeal = prefs.withChildren && stops.length === 1 && Boolean(stops[0].mealAt);
   return (
     <>
       {day?.closed && (
@@ -17,6 +18,9 @@ export function PlanNotices({ plan: { stops, prefs }, day, placesById }) {
           tone="gold"
           text={`${plural(troubled, 'stop needs', 'stops need')} another look. See the notes below.`}
         />
+      )}
+      {onlyAMeal && (
+        <Notice text="With children, rides whose height limit is not known are left out. You can add your own from the guide." />
       )}
       {unfed && <Notice text="This plan has no meal stop. You can add one from the guide." />}
     </>
