@@ -77,6 +77,8 @@ export const isDatabaseAway = (error) =>
   error instanceof mongoose.mongo.MongoServerSelectionError ||
   error instanceof mongoose.Error.MongooseServerSelectionError ||
   error instanceof mongoose.mongo.MongoNetworkError ||
-  Boolean(error.hasErrorLabel?.('RetryableWriteError'));
+  Boolean(error.hasErrorLabel?.('RetryableWriteError')) ||
+  // A bulk write wraps whatever stopped it.
+  (error.errorResponse instanceof Error && isDatabaseAway(error.errorResponse));
 
 export const closeDatabase = () => mongoose.disconnect();
