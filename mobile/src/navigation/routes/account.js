@@ -1,6 +1,6 @@
-const formScreen = (name) => async () => ({
-  default: (await import('../../screens/account/formScreens'))[name],
-});
+import { screensIn } from './screensIn';
+
+const formScreen = screensIn(() => import('../../screens/account/formScreens'));
 
 export default {
   Me: { title: 'Me', path: 'me', load: () => import('../../screens/account/MeScreen') },

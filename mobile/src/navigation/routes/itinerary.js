@@ -1,6 +1,6 @@
-const screen = (name) => async () => ({
-  default: (await import('../../screens/itinerary/screens'))[name],
-});
+import { screensIn } from './screensIn';
+
+const screen = screensIn(() => import('../../screens/itinerary/screens'));
 
 export default {
   Itinerary: { title: 'Itinerary', path: 'itinerary', load: screen('ItineraryScreen') },

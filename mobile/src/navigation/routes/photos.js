@@ -1,6 +1,6 @@
-const photoScreen = (name) => async () => ({
-  default: (await import('../../screens/photos/photoScreens'))[name],
-});
+import { screensIn } from './screensIn';
+
+const photoScreen = screensIn(() => import('../../screens/photos/photoScreens'));
 
 export default {
   PhotoSetup: { title: 'Photo+ Setup', path: 'photo-plus', load: photoScreen('PhotoSetupScreen') },

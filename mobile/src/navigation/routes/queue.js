@@ -1,6 +1,6 @@
-const queueScreen = (name) => async () => ({
-  default: (await import('../../screens/queue/queueScreens'))[name],
-});
+import { screensIn } from './screensIn';
+
+const queueScreen = screensIn(() => import('../../screens/queue/queueScreens'));
 
 export default {
   BookQueue: {

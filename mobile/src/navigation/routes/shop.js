@@ -1,6 +1,6 @@
-const shopScreen = (name) => async () => ({
-  default: (await import('../../screens/shop/shopScreens'))[name],
-});
+import { screensIn } from './screensIn';
+
+const shopScreen = screensIn(() => import('../../screens/shop/shopScreens'));
 
 export default {
   Shop: { title: 'Ticket Shop', path: 'shop', fullScreen: true, load: shopScreen('ShopScreen') },
