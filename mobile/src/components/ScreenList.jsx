@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useBottomSpace } from '../hooks/useBottomSpace';
@@ -7,6 +8,18 @@ import { space } from '../theme';
 import { Column } from './Column';
 
 const Gap = () => <View style={styles.gap} />;
+
+// On the web a row's size arrives late, and FlashList throws if the row has gone by then.
+function Cell({ index, onLayout, ...props }) {
+  const shownIndex = useRef(null);
+  useLayoutEffect(() => {
+    shownIndex.current = index;
+    return () => {
+      shownIndex.current = null;
+    };
+  }, [index]);
+  return <View {...props} onLayout={(event) => shownIndex.current === index && onLayout(event)} />;
+}
 
 /** A long list inside `<Screen scroll={false}>`. `header` and `empty` are elements. */
 export function ScreenList({ header, empty, onRefresh, ...props }) {
@@ -20,6 +33,7 @@ export function ScreenList({ header, empty, onRefresh, ...props }) {
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: space.gutter, paddingBottom }}
+      CellRendererComponent={Cell}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         <Column gap="md">

@@ -10,7 +10,7 @@ import { PlaceSearchField } from '../../components/guide/PlaceSearchField';
 import { MenuRow } from '../../components/MenuRow';
 import { ResourceStatus } from '../../components/ResourceStatus';
 import { Screen } from '../../components/Screen';
-import { PlaceList } from '../../components/guide/PlaceList';
+import { ScreenList } from '../../components/ScreenList';
 import { StateCard } from '../../components/StateCard';
 import { lookOf, whatAndWhere } from '../../config/placeLooks';
 import { usePlaceFinder } from '../../hooks/usePlaceFinder';
@@ -56,7 +56,7 @@ export default function AccessibilityScreen({ navigation }) {
       scroll={false}
       pinned={<PlaceSearchField value={filters.text} onChange={(text) => change({ text })} />}
     >
-      <PlaceList
+      <ScreenList
         ref={list}
         data={shown}
         onRefresh={places.refresh}

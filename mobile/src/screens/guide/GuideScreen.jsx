@@ -12,7 +12,7 @@ import { PlaceSearchField } from '../../components/guide/PlaceSearchField';
 import { Icon } from '../../components/Icon';
 import { ResourceStatus } from '../../components/ResourceStatus';
 import { Screen } from '../../components/Screen';
-import { PlaceList } from '../../components/guide/PlaceList';
+import { ScreenList } from '../../components/ScreenList';
 import { PLACE_TYPE_CHOICES } from '../../config/placeLooks';
 import { usePlaceFinder } from '../../hooks/usePlaceFinder';
 import { useSaved } from '../../hooks/useResource';
@@ -57,7 +57,7 @@ export default function GuideScreen({ navigation }) {
         </>
       }
     >
-      <PlaceList
+      <ScreenList
         ref={list}
         data={shown}
         onRefresh={() => Promise.all([places.refresh(), status.refresh()])}

@@ -4,12 +4,12 @@ import { heightLabel } from '../../../../core/heightRule';
 import { filterPlaces } from '../../../../core/placeFilters';
 import { ChipChoice } from '../../components/ChipChoice';
 import { NoMatches } from '../../components/guide/NoMatches';
-import { PlaceList } from '../../components/guide/PlaceList';
 import { PlaceRow } from '../../components/guide/PlaceRow';
 import { PlaceSearchField } from '../../components/guide/PlaceSearchField';
 import { Icon } from '../../components/Icon';
 import { ResourceStatus } from '../../components/ResourceStatus';
 import { Screen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
 import { StateCard } from '../../components/StateCard';
 import { PLACE_TYPE_CHOICES } from '../../config/placeLooks';
 import { useAction } from '../../hooks/useAction';
@@ -57,7 +57,7 @@ export default function AddStopScreen({ navigation, route }) {
         </>
       }
     >
-      <PlaceList
+      <ScreenList
         ref={list}
         data={filterPlaces(found, filters).filter(({ id }) => !planned.has(id))}
         header={<ResourceStatus of={places} what="the guide" />}

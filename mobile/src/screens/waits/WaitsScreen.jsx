@@ -9,7 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { ResourceStatus } from '../../components/ResourceStatus';
 import { Screen } from '../../components/Screen';
-import { PlaceList } from '../../components/guide/PlaceList';
+import { ScreenList } from '../../components/ScreenList';
 import { StateCard } from '../../components/StateCard';
 import { useResource } from '../../hooks/useResource';
 import { useWaits } from '../../hooks/useWaits';
@@ -69,7 +69,7 @@ export default function WaitsScreen({ navigation }) {
         </>
       }
     >
-      <PlaceList
+      <ScreenList
         ref={list}
         data={rows}
         onRefresh={status.refresh}
