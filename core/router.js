@@ -137,6 +137,13 @@ export function createRouter(graph) {
   const paths = graph?.edges.length > 0 ? prepare(graph) : null;
   const barredBy = (options) => (options?.stepFree ? STEPS : 0);
 
+  // The same places are asked about again and again, and snapping them costs more than the search.
+  const snapped = { 0: new WeakMap(), [STEPS]: new WeakMap() };
+  function snapOnce(point, barred) {
+    if (!snapped[barred].has(point)) snapped[barred].set(point, snap(paths, point, barred));
+    return snapped[barred].get(point);
+  }
+
   return {
     /** `{polyline, distanceM, minutes, hasSteps}`, or null when no way leads there. */
     route(from, to, options) {
@@ -155,7 +162,7 @@ export function createRouter(graph) {
       const start = paths && snap(paths, from, barred);
       const found = start && search(paths, start, barred);
       return points.map((point) => {
-        const end = found && snap(paths, point, barred);
+        const end = found && snapOnce(point, barred);
         if (!end) return null;
         const { cost, metres } = arrival(paths, found, end);
         return cost === Infinity ? null : Math.round(start.gap + metres + end.gap);
