@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { MINUTE_MS } from '../core/dates.js';
-import { eventually } from '../server/test/support/news.js';
+import { until } from '../server/test/support/news.js';
 import { book, guestWith, slotsAt } from '../server/test/support/queue.js';
 import { bodyOf } from '../server/test/support/sales.js';
 import { TEST_NOW } from '../server/test/support/servers.js';
+import { until } from '../server/test/support/until.js';
 import { openPark } from './support/park.js';
 import { press, see, shot } from './support/phone.js';
 
@@ -56,7 +57,7 @@ test('a refused permission shows the note, and a failed change goes back', async
   await shot(page, 'notifications-denied');
 
   await press(page, 'Return windows', 'switch');
-  await eventually(async () => !(await profileOf(guest)).notifyVq);
+  await until(async () => !(await profileOf(guest)).notifyVq);
   await phone.context.route('**/api/me', (route) => route.fulfill({ status: 503 }));
   await press(page, 'News and offers', 'switch');
   await see(page, 'Something went wrong');

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 
-import { DAY_MS, MINUTE_MS } from '../../core/dates.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../core/dates.js';
 import { now } from '../lib/clock.js';
 import { perPark } from '../lib/perPark.js';
+import { runtime } from '../lib/runtime.js';
 import { NewsEpoch, NewsHandOut } from '../models/NewsHandOut.js';
 import { User } from '../models/User.js';
 import { currentNews } from './content.js';
@@ -13,6 +14,7 @@ import { pushSender } from './pushSender.js';
 const BATCH = 1000;
 // An item that could not go out in this long is no longer news.
 const FRESH_MS = DAY_MS;
+const MORNING_MS = 9 * HOUR_MS;
 const SEND_LIMIT_MS = 30_000;
 // Longer than a send, so that only a dead process loses its hold.
 const HOLD_MS = MINUTE_MS;
@@ -114,7 +116,9 @@ async function carryOn(item) {
 
 function hasJustStarted({ startsAt }) {
   const starts = Date.parse(startsAt);
-  return starts >= memory().epoch && starts <= now() && now() - starts < FRESH_MS;
+  // An item that gives only a date starts at midnight, which is no time to wake anyone.
+  const due = starts + (runtime.calendar.local(starts).time === '00:00' ? MORNING_MS : 0);
+  return starts >= memory().epoch && due <= now() && now() - starts < FRESH_MS;
 }
 
 /** Moves every item that has just started on towards its opted-in guests. */

@@ -4,16 +4,19 @@ import { after, test } from 'node:test';
 import mongoose from 'mongoose';
 
 import { parkFolder } from '../../park/test/support/parks.js';
+import { runtime } from '../lib/runtime.js';
 import { inTransaction } from '../lib/transaction.js';
 import { InboxMessage } from '../models/InboxMessage.js';
 import { NewsHandOut } from '../models/NewsHandOut.js';
 import { Session } from '../models/Session.js';
+import { handOutNews } from '../services/newsHandOut.js';
 import { forgetNotificationsOf } from '../services/push.js';
 import { pushSender } from '../services/pushSender.js';
 import { callerAt } from './support/client.js';
-import { eventually, newsItem, storeGuests, subscriber, titlesFor } from './support/news.js';
+import { newsItem, storeGuests, subscriber, titlesFor } from './support/news.js';
 import { bodyOf } from './support/sales.js';
 import { startTestServer } from './support/servers.js';
+import { until } from './support/until.js';
 
 const noon = (day) => `2027-07-${day}T12:00:00Z`;
 const news = [
@@ -23,6 +26,7 @@ const news = [
   newsItem('parade', noon(14)),
   newsItem('outage', noon(16)),
   newsItem('dead', noon(18)),
+  newsItem('dated', '2027-07-20', '2027-07-20'),
   newsItem('yearly', '07-25', '07-26'),
 ];
 const server = await startTestServer({ PARK_DIR: parkFolder({ news }) });
@@ -39,7 +43,7 @@ async function secondDevice({ email, password }, pushToken) {
 
 async function handOut(id, at) {
   await server.setClock(at);
-  await eventually(() => NewsHandOut.exists({ _id: id, done: true, endsAt: { $gt: at } }));
+  await until(() => NewsHandOut.exists({ _id: id, done: true, endsAt: { $gt: at } }));
 }
 
 const handedTo = (send) => send.mock.calls.flatMap((call) => call.arguments[1]);
@@ -103,7 +107,7 @@ test('after a failure the sender gets that batch again, and no earlier one', asy
 
   await server.setClock(noon(16));
   const retryBy = '2027-07-16T12:00:59Z';
-  await eventually(
+  await until(
     async () =>
       send.mock.callCount() > 1 &&
       NewsHandOut.exists({ _id: 'outage', heldUntil: { $lt: retryBy } }),
@@ -128,6 +132,15 @@ test('tokens that the provider calls dead are dropped', async (t) => {
     [{ userId: kept.user.id, tokens: [kept.pushToken] }],
   );
   assert.deepEqual([await tokenOf(gone), await tokenOf(kept)], [null, kept.pushToken]);
+});
+
+test('an item with only a date waits for the morning', async () => {
+  const guest = await subscriber(server);
+  await server.setClock(new Date(runtime.calendar.instant('2027-07-20', '08:50')));
+  await handOutNews();
+  assert.deepEqual(await titlesFor(guest), []);
+  await handOut('dated', new Date(runtime.calendar.instant('2027-07-20', '09:00')));
+  assert.deepEqual(await titlesFor(guest), ['Title of dated']);
 });
 
 test('a yearly item goes out again the next year', async () => {

@@ -6,8 +6,9 @@ import { test } from 'node:test';
 
 import { parkFolder } from '../../park/test/support/parks.js';
 import { scratchDir } from './support/database.js';
-import { connectTo, eventually, newsItem, storeGuests } from './support/news.js';
+import { connectTo, newsItem, storeGuests } from './support/news.js';
 import { spawnServer } from './support/servers.js';
+import { until } from './support/until.js';
 
 const GUESTS = 3500;
 const STARTS = '2027-07-11T12:00:00Z';
@@ -48,7 +49,7 @@ async function parkWithGuests(t, settings) {
       others.push(await spawnServer({ ...first.env, ...recording(), ...changes }));
       return others.at(-1);
     },
-    sent: (_id) => eventually(() => db.collection('newshandouts').findOne({ _id, done: true })),
+    sent: (_id) => until(() => db.collection('newshandouts').findOne({ _id, done: true })),
     async handed(id) {
       const rows = await db
         .collection('handed')
@@ -77,7 +78,7 @@ test('a crash misses nobody, and repeats only the batch that was in flight', asy
   const crash = "if (batches === 2) process.kill(process.pid, 'SIGKILL');";
   const { first, another, sent, handed } = await parkWithGuests(t, recording(crash));
   await first.setClock(STARTS);
-  await eventually(async () => (await handed('fireworks')).messages === 2000);
+  await until(async () => (await handed('fireworks')).messages === 2000);
 
   await another({ DEMO_NOW: '2027-07-11T12:30:00Z' });
   await sent('fireworks');

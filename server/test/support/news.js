@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import mongoose from 'mongoose';
 
@@ -26,15 +25,6 @@ export async function subscriber(server) {
 
 export const titlesFor = async (guest) =>
   (await bodyOf(guest.get('/notifications'))).map(({ title }) => title);
-
-/** Resolves once a background job has made `check()` true. */
-export async function eventually(check) {
-  const deadline = Date.now() + 60_000;
-  while (!(await check())) {
-    if (Date.now() > deadline) throw new Error(`This never came true: ${check}`);
-    await sleep(25);
-  }
-}
 
 export const connectTo = (server) => new mongoose.mongo.MongoClient(server.env.MONGO_URL);
 
