@@ -1,3 +1,6 @@
+export const CHILD_HEIGHT_CM = { min: 50, max: 220 };
+export const CHILD_HEIGHT_RULE = `Enter a height from ${CHILD_HEIGHT_CM.min} to ${CHILD_HEIGHT_CM.max} cm.`;
+
 /**
  * Whether a child may go. A ride whose limit is unknown never qualifies, and without the child's
  * height only a ride known to have no limit does. Other places have a limit only if they state one.

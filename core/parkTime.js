@@ -13,6 +13,13 @@ export function minuteOfDay(day, time) {
 export const closingMinute = (day) =>
   minutesOf(day.closesAt) + (runsPastMidnight(day) ? DAY_MINUTES : 0);
 
+/** A place's own hours on an operating day, as minutes of that day. With none, it never shuts. */
+export function ownHours({ hours }, day) {
+  if (!hours) return { opens: 0, closes: Infinity };
+  const opens = minuteOfDay(day, hours.opensAt);
+  return { opens, closes: opens + closingMinute(hours) - minutesOf(hours.opensAt) };
+}
+
 /**
  * Park time for the server and the app alike. It reads a table of UTC offsets in place of `Intl`,
  * which some phones get wrong. Instants go in as milliseconds, Dates or ISO strings, and come out
@@ -48,13 +55,17 @@ export function createParkTime(offsets, dayOn) {
     return instantAtMinute(date, day ? minuteOfDay(day, time) : minutesOf(time));
   }
 
-  /** `{opens, closes}` as instants, or null when the park is shut all day. */
-  function span(date) {
+  /**
+   * `{opens, closes}` as instants, or null when the park is shut all day. With a `place`, it is the
+   * part of the day in which that is open too.
+   */
+  function span(date, place = {}) {
     const day = dayOn(date);
     if (!day || day.closed) return null;
+    const own = ownHours(place, day);
     return {
-      opens: instantAtMinute(date, minutesOf(day.opensAt)),
-      closes: instantAtMinute(date, closingMinute(day)),
+      opens: instantAtMinute(date, Math.max(own.opens, minutesOf(day.opensAt))),
+      closes: instantAtMinute(date, Math.min(own.closes, closingMinute(day))),
     };
   }
 
@@ -65,9 +76,9 @@ export function createParkTime(offsets, dayOn) {
     return +new Date(at) < (span(yesterday)?.closes ?? 0) ? yesterday : date;
   }
 
-  function isOpen(at) {
+  function isOpen(at, place) {
     const ms = +new Date(at);
-    const hours = span(today(ms));
+    const hours = span(today(ms), place);
     return hours !== null && hours.opens <= ms && ms < hours.closes;
   }
 

@@ -2,6 +2,3 @@
 export const MAX_PLANNED_STOPS = 12;
 /** The most that a guest can bring a plan up to by adding their own. */
 export const MAX_STOPS = 30;
-
-export const CHILD_HEIGHT_CM = { min: 50, max: 220 };
-export const CHILD_HEIGHT_RULE = `Enter a height from ${CHILD_HEIGHT_CM.min} to ${CHILD_HEIGHT_CM.max} cm.`;

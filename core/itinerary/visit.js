@@ -1,7 +1,7 @@
 // Times here are minutes from the operating day's first midnight, so they can pass 24 hours.
 import { DAY_MS, daysBetween, MINUTE_MS, minutesOf } from '../dates.js';
 import { fitsChild } from '../heightRule.js';
-import { closingMinute, minuteOfDay } from '../parkTime.js';
+import { closingMinute, minuteOfDay, ownHours } from '../parkTime.js';
 import { mainEntrance } from '../placeCategories.js';
 import { describeWait } from '../waits.js';
 
@@ -10,12 +10,6 @@ const STATUS_PROBLEMS = { closed: 'closed', delayed: 'delayed', vqOnly: 'vqOnly'
 function minuteAt(parkTime, date, now) {
   const wall = parkTime.local(now);
   return daysBetween(date, wall.date) * (DAY_MS / MINUTE_MS) + minutesOf(wall.time);
-}
-
-function ownHours({ hours }, day) {
-  if (!hours) return { opens: 0, closes: Infinity };
-  const opens = minuteOfDay(day, hours.opensAt);
-  return { opens, closes: opens + closingMinute(hours) - minutesOf(hours.opensAt) };
 }
 
 /**

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-import { CHILD_HEIGHT_CM, CHILD_HEIGHT_RULE, MAX_STOPS } from '../itinerary/limits.js';
+import { CHILD_HEIGHT_CM, CHILD_HEIGHT_RULE } from '../heightRule.js';
+import { MAX_STOPS } from '../itinerary/limits.js';
 import { dateSchema, idSchema, timeSchema } from './common.js';
 
 export const newItinerarySchema = z.object({

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import { MINUTE_MS } from '../../core/dates.js';
-import { closingMinute, minuteOfDay } from '../../core/parkTime.js';
 import { digestOf } from '../lib/digest.js';
 import { HttpError, notFound } from '../lib/errors.js';
 import { runtime } from '../lib/runtime.js';
@@ -23,24 +22,11 @@ export function checkHasQueue(placeId) {
   if (!vqEnabled) throw new HttpError(409, 'noQueue', `${name} has no virtual queue.`);
 }
 
-/** When both the park and the place are open, as `{opens, closes}`, or null. */
-function runningSpan({ hours }, date) {
-  const { calendar } = runtime;
-  const park = calendar.span(date);
-  if (!park || !hours) return park;
-  const from = minuteOfDay(calendar.dayOn(date), hours.opensAt);
-  const to = from + closingMinute(hours) - minuteOfDay(hours, hours.opensAt);
-  return {
-    opens: Math.max(park.opens, calendar.instantAtMinute(date, from)),
-    closes: Math.min(park.closes, calendar.instantAtMinute(date, to)),
-  };
-}
-
 /** Every process gives a slot the same id, which changes if the folder changes its times. */
 function folderSlots(place, date) {
   const { queueSlots } = runtime.park.settings;
   const { minutes, capacity } = queueSlots.places[place.id] ?? queueSlots.default ?? DEFAULT_RULE;
-  const span = runningSpan(place, date);
+  const span = runtime.calendar.span(date, place);
   const length = minutes * MINUTE_MS;
   const count = span ? Math.floor((span.closes - span.opens) / length) : 0;
   return Array.from({ length: count }, (_, index) => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { addDays } from '../../../core/dates';
-import { CHILD_HEIGHT_CM } from '../../../core/itinerary/limits';
+import { CHILD_HEIGHT_CM } from '../../../core/heightRule';
 import { parkDaysResource, parkResource } from '../stores/park';
 import { ticketsResource } from '../stores/tickets';
 import { arrivalsOn } from '../utils/arrivals';

@@ -1,11 +1,9 @@
 import { useState } from 'react';
 
+import { CHILD_HEIGHT_CM, CHILD_HEIGHT_RULE } from '../../../../core/heightRule';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Field } from '../Field';
-
-const SHORTEST_CM = 50;
-const TALLEST_CM = 220;
 
 /** Asks for a child's height. `onDone` gets it in centimetres, or null for any height. */
 export function HeightDialog({ value, onDone }) {
@@ -14,8 +12,8 @@ export function HeightDialog({ value, onDone }) {
 
   function apply() {
     const cm = Number(text.replace(',', '.'));
-    if (cm >= SHORTEST_CM && cm <= TALLEST_CM) onDone(cm);
-    else setError(`Enter a height from ${SHORTEST_CM} to ${TALLEST_CM} cm.`);
+    if (cm >= CHILD_HEIGHT_CM.min && cm <= CHILD_HEIGHT_CM.max) onDone(cm);
+    else setError(CHILD_HEIGHT_RULE);
   }
 
   return (

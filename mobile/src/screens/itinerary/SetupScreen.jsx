@@ -1,7 +1,7 @@
 import { mdiCalendarRemoveOutline } from '@mdi/js';
 import { useState } from 'react';
 
-import { CHILD_HEIGHT_RULE } from '../../../../core/itinerary/limits';
+import { CHILD_HEIGHT_RULE } from '../../../../core/heightRule';
 import { Button } from '../../components/Button';
 import { DateStrip } from '../../components/DateStrip';
 import { Questions } from '../../components/itinerary/Questions';
