@@ -33,9 +33,9 @@ export function orderLines(order) {
       row('refund', `${money(amountMinor)} of ${chargeId}`, reason, at),
     ),
   ];
-  const { reference, status, failureReason, visitDate, totalMinor, id } = order;
+  const { reference, status, failureReason, printStatus, visitDate, totalMinor, id } = order;
   return [
-    row(reference, status, failureReason, `for ${visitDate}`, money(totalMinor), id),
+    row(reference, status, failureReason, printStatus, `for ${visitDate}`, money(totalMinor), id),
     ...details.map((line) => `  ${line}`),
   ];
 }
