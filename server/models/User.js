@@ -10,6 +10,8 @@ export const User = defineModel(
     createdAt: { type: Date, required: true },
     notifyNews: { type: Boolean, default: false },
     notifyVq: { type: Boolean, default: true },
+    // Counts writes that only lock the account: see services/parties.js.
+    queueTurn: Number,
   },
   [[{ email: 1 }, { unique: true }]],
 );
