@@ -66,7 +66,7 @@ test('hours, show times and news are readable offline after one visit to Home', 
   const page = await phone.open('/');
   await see(page, 'You are offline');
   await shot(page, 'home-offline');
-  await press(page, 'Hours & Schedule');
+  await press(page, /^Hours & Schedule/);
   await see(page, 'Show times');
   assert.equal(await page.getByRole('radio').count(), 30);
   await page.getByRole('radio').nth(1).click();

@@ -12,7 +12,7 @@ test('the very first launch shows the park, its hours and its news with no netwo
   expect(await screen.findByText(/You are offline/)).toBeTruthy();
   expect(await screen.findByText(news.title)).toBeTruthy();
 
-  await press('Hours & Schedule');
+  await press(/^Hours & Schedule/);
   expect(await screen.findAllByRole('radio')).toHaveLength(30);
 });
 

@@ -33,7 +33,7 @@ export function PlanLinks() {
   return (
     <Card>
       {LINKS.map(({ to, ...link }) => (
-        <MenuRow key={to} label={link.title} onPress={() => navigation.navigate(to)} {...link} />
+        <MenuRow key={to} onPress={() => navigation.navigate(to)} {...link} />
       ))}
     </Card>
   );
