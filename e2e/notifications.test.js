@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { MINUTE_MS } from '../core/dates.js';
-import { until } from '../server/test/support/news.js';
 import { book, guestWith, slotsAt } from '../server/test/support/queue.js';
 import { bodyOf } from '../server/test/support/sales.js';
 import { TEST_NOW } from '../server/test/support/servers.js';
