@@ -1,5 +1,6 @@
 import { mdiAlertCircleOutline, mdiWifiOff } from '@mdi/js';
 
+import { retryShown } from '../stores/connection';
 import { Notice } from './Notice';
 import { StateCard } from './StateCard';
 
@@ -8,7 +9,13 @@ import { StateCard } from './StateCard';
  * when a refresh failed. `what` finishes "Loading …", as in "your tickets".
  */
 export function ResourceStatus({ of: { data, error, loading, restored, refresh }, what }) {
-  const retry = { title: 'Retry', onPress: refresh };
+  const retry = {
+    title: 'Retry',
+    onPress() {
+      refresh();
+      retryShown();
+    },
+  };
   const offline = error?.code === 'offline';
 
   if (data !== undefined) {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { useConnection } from '../stores/connection';
 import { useSession } from '../stores/session';
 import { useIsActive } from './useIsActive';
 import { useOffline } from './useOffline';
@@ -13,9 +14,10 @@ export function useSaved(resource) {
   return useStore(resource.store, (state) => state.data);
 }
 
-/** Refreshes a resource on turning `active`, on reconnecting, on signing in, and every `pollMs`. */
+/** Refreshes a resource on turning `active`, reconnecting, signing in or Retry, and every `pollMs`. */
 export function useKeptFresh(resource, active, pollMs) {
   const offline = useOffline();
+  const retries = useConnection((state) => state.retries);
   const token = useSession((state) => (resource.personal ? state.token : null));
 
   useEffect(() => {
@@ -27,7 +29,7 @@ export function useKeptFresh(resource, active, pollMs) {
     if (offline || !pollMs) return undefined;
     const timer = setInterval(resource.refresh, pollMs);
     return () => clearInterval(timer);
-  }, [resource, active, offline, token, pollMs]);
+  }, [resource, active, offline, token, retries, pollMs]);
 }
 
 /** `{data, restored, loading, error, saved, saveFailed, refresh}`, kept fresh while on show. */

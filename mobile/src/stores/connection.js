@@ -8,7 +8,10 @@ import { watchNetwork } from '../device/network';
 const PROBE_EVERY_MS = 4000;
 
 /** Offline means that the phone says so, or that calls fail. Any reply from the server clears it. */
-export const useConnection = create(() => ({ offline: false }));
+export const useConnection = create(() => ({ offline: false, retries: 0 }));
+
+/** One Retry serves a whole screen, whose resources tend to fail together. */
+export const retryShown = () => useConnection.setState(({ retries }) => ({ retries: retries + 1 }));
 
 const setOffline = (offline) => useConnection.setState({ offline });
 httpHooks.onReachable = (reachable) => setOffline(!reachable);

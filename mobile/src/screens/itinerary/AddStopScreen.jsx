@@ -30,11 +30,15 @@ export default function AddStopScreen({ navigation, route }) {
   if (!plan) {
     return (
       <Screen title="Add a stop">
-        <StateCard
-          icon={status.loading ? undefined : mdiMapMarkerPath}
-          message={status.loading ? 'Loading your itinerary…' : 'Open an itinerary to add to it.'}
-          action={{ title: 'Open itinerary', onPress: showPlan }}
-        />
+        {status.loading || status.error ? (
+          <ResourceStatus of={{ ...status, data: undefined }} what="your itinerary" />
+        ) : (
+          <StateCard
+            icon={mdiMapMarkerPath}
+            message="Open an itinerary to add to it."
+            action={{ title: 'Open itinerary', onPress: showPlan }}
+          />
+        )}
       </Screen>
     );
   }
