@@ -1,3 +1,4 @@
+import { useLargeText } from '../hooks/useLargeText';
 import { Button } from './Button';
 import { Column } from './Column';
 import { Row } from './Row';
@@ -5,6 +6,8 @@ import { Text } from './Text';
 
 /** A titled part of a page. `action` is `{title, onPress}`, as in "See all". */
 export function Section({ title, overline, action, children }) {
+  const stacked = useLargeText();
+  const button = action && <Button small look="quiet" {...action} />;
   return (
     <Column gap="md">
       <Row>
@@ -18,8 +21,9 @@ export function Section({ title, overline, action, children }) {
             {title}
           </Text>
         </Column>
-        {action && <Button small look="quiet" {...action} />}
+        {!stacked && button}
       </Row>
+      {stacked && button}
       {children}
     </Column>
   );

@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 
+import { useLargeText } from '../hooks/useLargeText';
 import { Row } from './Row';
 import { Text } from './Text';
 
 export function ValueRow({ label, value, total }) {
+  const stacked = useLargeText();
   return (
-    <Row spread style={styles.row}>
+    <Row spread wrap={stacked} style={styles.row}>
       <Text
         variant={total ? 'strong' : 'body'}
         color={total ? 'ink' : 'muted'}
@@ -16,7 +18,7 @@ export function ValueRow({ label, value, total }) {
       <Text
         variant={total ? 'title' : 'label'}
         color={total ? 'orangeInk' : 'ink'}
-        style={styles.value}
+        style={stacked ? styles.label : styles.value}
       >
         {value}
       </Text>
@@ -25,7 +27,7 @@ export function ValueRow({ label, value, total }) {
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'baseline' },
+  row: { alignItems: 'baseline', rowGap: 0 },
   label: { flexShrink: 1 },
   value: { maxWidth: '65%', textAlign: 'right' },
 });

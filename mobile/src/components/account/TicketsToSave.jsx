@@ -27,9 +27,8 @@ export function TicketsToSave({ tickets }) {
         <MenuRow
           key={ticket.id}
           icon={mdiTicketConfirmationOutline}
-          title={ticket.holderName}
+          title={`Save the ticket for ${ticket.holderName}`}
           detail={`${longDate(ticket.visitDate)}\n${ticket.shortCode}`}
-          label={`Save the ticket for ${ticket.holderName}, ${ticket.shortCode}`}
           trailing={<Icon path={mdiDownloadOutline} color="navy" />}
           onPress={() => setChosen(ticket)}
         />

@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 
 import { whatAndWhere } from '../../config/placeLooks';
-import { useLargeText } from '../../hooks/useLargeText';
 import { space, tones } from '../../theme';
 import { Card } from '../Card';
 import { Column } from '../Column';
 import { Row } from '../Row';
 import { Text } from '../Text';
-import { PlacePicture } from './PlacePicture';
+import { PlaceThumbnail } from './PlaceThumbnail';
 import { WaitBadge } from './WaitBadge';
 
 /**
@@ -16,10 +15,9 @@ import { WaitBadge } from './WaitBadge';
  */
 export function PlaceRow({ place, wait, detail, trailing, onPress }) {
   const stale = Boolean(wait?.stale);
-  const largeText = useLargeText();
   return (
     <Card onPress={onPress} testID="place-row" style={[styles.row, stale && styles.stale]}>
-      {!largeText && <PlacePicture place={place} style={[styles.picture, stale && styles.faded]} />}
+      <PlaceThumbnail place={place} style={[styles.picture, stale && styles.faded]} />
       <Column grow gap="xs">
         <Column>
           <Text variant="strong" color={stale ? 'muted' : 'ink'}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { Card } from '../Card';
 import { Column } from '../Column';
-import { PlacePicture } from '../guide/PlacePicture';
+import { PlaceThumbnail } from '../guide/PlaceThumbnail';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -33,7 +33,7 @@ function Stop({ show: { place, start, durationMin, phase } }) {
           {[note, durationMin && `${durationMin} min`, place.area].filter(Boolean).join(' · ')}
         </Text>
       </Column>
-      <PlacePicture place={place} style={styles.picture} />
+      <PlaceThumbnail place={place} style={styles.picture} />
     </Touchable>
   );
 }

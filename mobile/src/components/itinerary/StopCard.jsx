@@ -7,7 +7,7 @@ import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Chip } from '../Chip';
 import { Column } from '../Column';
-import { PlacePicture } from '../guide/PlacePicture';
+import { PlaceThumbnail } from '../guide/PlaceThumbnail';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
@@ -37,7 +37,7 @@ export function StopCard({ stop, place, locked, onOpen, onToggle, onUp, onDown, 
       <Card look={done ? 'cream' : 'plain'} style={styles.card}>
         <Touchable onPress={onOpen}>
           <Row>
-            {place && <PlacePicture place={place} iconSize={28} style={styles.picture} />}
+            {place && <PlaceThumbnail place={place} iconSize={28} style={styles.picture} />}
             <Column grow>
               <Row wrap gap="sm">
                 <Text variant="title" color={ahead ? 'navy' : 'muted'} testID="stop-time">

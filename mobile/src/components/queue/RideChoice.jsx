@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { radius, space } from '../../theme';
 import { Card } from '../Card';
 import { Column } from '../Column';
-import { PlacePicture } from '../guide/PlacePicture';
+import { PlaceThumbnail } from '../guide/PlaceThumbnail';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
 import { Text } from '../Text';
@@ -14,7 +14,7 @@ export function RideChoice({ place, chosen, onPress }) {
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row>
-        <PlacePicture place={place} iconSize={26} style={styles.picture} />
+        <PlaceThumbnail place={place} iconSize={26} style={styles.picture} />
         <Column grow>
           <Text variant="strong">{place.name}</Text>
           <Text variant={chosen ? 'label' : 'small'} color={chosen ? 'orangeInk' : 'muted'}>

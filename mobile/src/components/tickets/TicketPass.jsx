@@ -123,6 +123,6 @@ const styles = StyleSheet.create({
   dash: { flex: 1, height: 2, backgroundColor: colors.line },
   codes: { alignItems: 'center', paddingBottom: space.lg },
   shortCode: { letterSpacing: 4, fontVariant: ['tabular-nums'] },
-  hint: { alignSelf: 'stretch' },
+  hint: { paddingHorizontal: space.lg },
   refunded: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xxl },
 });

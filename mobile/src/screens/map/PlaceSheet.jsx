@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
-import { PlacePicture } from '../../components/guide/PlacePicture';
+import { PlaceThumbnail } from '../../components/guide/PlaceThumbnail';
 import { WaitBadge } from '../../components/guide/WaitBadge';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
@@ -32,7 +32,7 @@ export function PlaceSheet({ place, wait, onClose }) {
     >
       <BottomSheetView style={[styles.content, { paddingBottom }]}>
         <Row style={styles.summary} aria-live="polite">
-          <PlacePicture place={place} style={styles.picture} />
+          <PlaceThumbnail place={place} style={styles.picture} />
           <Column grow gap="xs">
             <Text variant="strong" heading numberOfLines={2}>
               {place.name}
