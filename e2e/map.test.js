@@ -3,24 +3,10 @@ import { test } from 'node:test';
 
 import { openPark } from './support/park.js';
 import { press, see, shot } from './support/phone.js';
+import { drawn } from './support/tour.js';
 
 const { server, newPhone } = await openPark();
 const places = await (await fetch(`${server.url}/api/places`)).json();
-
-/** The features of a layer, once the map has come to rest with some of them drawn. */
-async function drawn(page, layer) {
-  const found = await page.waitForFunction((id) => {
-    const map = globalThis.document.querySelector('canvas')?.map;
-    if (!map?.getLayer(id) || !map.loaded() || map.isMoving()) return null;
-    const features = map.queryRenderedFeatures({ layers: [id] });
-    const described = features.map(({ properties, geometry }) => ({
-      ...properties,
-      ...(geometry.type === 'Point' && map.project(geometry.coordinates)),
-    }));
-    return described.length > 0 && described;
-  }, layer);
-  return found.jsonValue();
-}
 
 test('the map draws tiles, pins and labels when first opened offline, asking no other host', async (t) => {
   const phone = await newPhone(t, { serviceWorkers: 'allow' });

@@ -17,9 +17,13 @@ export async function openPhone(browser, server, options = {}) {
   context.on('weberror', (event) => crashes.push(event.error()));
 
   /** Opens the app afresh at a link, closing the page that was open. */
-  async function open(link = '/') {
+  async function open(link = '/', { textScale = 1 } = {}) {
     await Promise.all(context.pages().map((page) => page.close()));
     const page = await context.newPage();
+    if (textScale !== 1) {
+      const devtools = await context.newCDPSession(page);
+      await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * textScale } });
+    }
     await page.goto(link);
     return page;
   }
