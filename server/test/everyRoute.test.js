@@ -7,7 +7,7 @@ import { callerAt } from './support/client.js';
 import { bodyOf, callerWithScope } from './support/sales.js';
 import { startTestServer } from './support/servers.js';
 import { OWNER, PUBLIC, SCOPES, SIGNED_IN } from './support/walk/access.js';
-import { LAST, REQUESTS, send } from './support/walk/requests.js';
+import { inWalkOrder, REQUESTS, send } from './support/walk/requests.js';
 import { buildWorld, holdingsOf, secretsOf } from './support/walk/world.js';
 
 const server = await startTestServer();
@@ -87,9 +87,7 @@ test('every production route has a documented reply, and no entry is left over',
   assert.deepEqual(Object.keys(REPLIES).sort(), served.filter((call) => !isDemo(call)).sort());
 });
 
-const inTurn = new Set([...Object.keys(REQUESTS), ...served.filter((c) => !LAST.includes(c))]);
-
-for (const call of [...inTurn, ...LAST]) {
+for (const call of inWalkOrder(served)) {
   test(`${call} serves those who may, as documented, and nobody else`, async () => {
     const prepare = () => REQUESTS[call]?.(world) ?? {};
     if (!PUBLIC.includes(call)) await tryOutsiders(call, await prepare());

@@ -94,7 +94,11 @@ const GUESTS = {
 export const REQUESTS = { ...PUBLIC, ...OPERATORS, ...GUESTS };
 
 /** The calls that remove what others need. */
-export const LAST = ['DELETE /selfie', 'POST /auth/logout', 'DELETE /me'];
+const LAST = ['DELETE /selfie', 'POST /auth/logout', 'DELETE /me'];
+
+export const inWalkOrder = (calls) => [
+  ...new Set([...Object.keys(REQUESTS), ...calls.filter((call) => !LAST.includes(call)), ...LAST]),
+];
 
 export function send(caller, call, { params, query = {}, body, files }) {
   const [method, pattern] = call.split(' ');
