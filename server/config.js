@@ -6,8 +6,11 @@ import { SetupError } from './lib/errors.js';
 import { DEMO_PARK_DIR } from './lib/paths.js';
 import { parsePaymentKey, parseTicketKeys } from './lib/signingKeys.js';
 
+const LOG_LEVELS = ['trace', 'debug', 'info', 'warn', 'error', 'fatal', 'silent'];
+
 const required = () => z.string('is not set');
-const secret = (length) => z.string('is not set').min(length, `needs ${length} characters or more`);
+const secret = (length) => required().min(length, `needs ${length} characters or more`);
+const count = (message) => z.string().trim().regex(/^\d+$/, message).transform(Number);
 
 const parsedBy = (parse) =>
   required().transform((text, context) => {
@@ -20,7 +23,7 @@ const parsedBy = (parse) =>
   });
 
 const settings = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+  PORT: count('is not a number').pipe(z.number().max(65535, 'is over 65535')).default(4000),
   HOST: z.string().default('127.0.0.1'),
   PARK_DIR: z.string().default(DEMO_PARK_DIR),
   MONGO_URL: required(),
@@ -28,8 +31,13 @@ const settings = z.object({
   JWT_SECRET: secret(32),
   TICKET_KEYS: parsedBy(parseTicketKeys),
   PAYMENT_PUBLIC_KEY: parsedBy(parsePaymentKey),
-  TRUST_PROXY: z.coerce.number().int().min(0).default(0),
+  TRUST_PROXY: count('is the number of proxies in front, such as 1').default(0),
   CORS_ORIGINS: z.string().default(''),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(LOG_LEVELS, `is not one of ${LOG_LEVELS.join(', ')}`))
+    .default('info'),
   EXPO_PUBLIC_SENTRY_DSN: z
     .url({ protocol: /^https?$/, error: 'is not an address like https://key@host/project' })
     .optional(),
@@ -58,6 +66,7 @@ export function readConfig(env, mode) {
     paymentKey: data.PAYMENT_PUBLIC_KEY,
     trustProxy: data.TRUST_PROXY,
     corsOrigins: data.CORS_ORIGINS.split(/[\s,]+/).filter(Boolean),
+    logLevel: data.LOG_LEVEL,
     crashReportOrigin: data.EXPO_PUBLIC_SENTRY_DSN && new URL(data.EXPO_PUBLIC_SENTRY_DSN).origin,
   };
 }

@@ -45,6 +45,7 @@ async function drain(server) {
  * `prepare` runs before the first request. The demo passes its own routes, jobs and `prepare`.
  */
 export async function startServer(config, extra = {}) {
+  log.level = config.logLevel;
   const park = await readPark(config.parkDir);
   Object.assign(runtime, { config, park, calendar: createCalendar(park.settings, now()) });
   const routes = [

@@ -1,3 +1,4 @@
 import pino from 'pino';
 
-export const log = pino({ level: process.env.LOG_LEVEL || 'info', base: { pid: process.pid } });
+/** Its level is set as the server starts, once the setting has been checked. */
+export const log = pino({ base: { pid: process.pid } });

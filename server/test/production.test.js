@@ -35,6 +35,22 @@ test('it refuses to start without its settings, and names each one', async () =>
   await assert.rejects(spawnLive(unset), named);
 });
 
+test('it says what is wrong with a malformed setting, in its own words', async () => {
+  const [id, key] = settings.TICKET_KEYS.split(':');
+  const malformed = {
+    TICKET_KEYS: `${id}:${key.slice(0, 20)}`,
+    PAYMENT_PUBLIC_KEY: settings.PAYMENT_PUBLIC_KEY.split('\n')[0],
+    TRUST_PROXY: 'true',
+    LOG_LEVEL: 'loud',
+  };
+  const { message } = await spawnServer({ ...settings, ...malformed }, ['serve']).catch((e) => e);
+  assert.match(message, /TICKET_KEYS: key 1 is damaged/);
+  assert.match(message, /PAYMENT_PUBLIC_KEY: is not a key in PEM/);
+  assert.match(message, /TRUST_PROXY: is the number of proxies/);
+  assert.match(message, /LOG_LEVEL: is not one of .*warn/);
+  assert.doesNotMatch(message, /routines|^\s+at /m);
+});
+
 test('the demo refuses a live database', async () => {
   await assert.rejects(spawnServer(settings), /This is a live database/);
 });

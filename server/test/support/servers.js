@@ -37,10 +37,9 @@ async function withDefaults(env, start) {
 
 /** The demo inside this process, so a test can also read its models. One for each test file. */
 export const startTestServer = (env = {}) =>
-  withDefaults(env, async (settings) => {
-    process.env.LOG_LEVEL ??= settings.LOG_LEVEL;
-    return (await import('../../demo/startDemo.js')).startDemo(settings);
-  });
+  withDefaults(env, async (settings) =>
+    (await import('../../demo/startDemo.js')).startDemo(settings),
+  );
 
 /**
  * The server as a process of its own. Pass another one's `env` to share its database and secrets.
