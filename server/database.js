@@ -13,6 +13,18 @@ const DURABLE = { w: 'majority', readConcernLevel: 'majority' };
 // Long enough for an election, and short enough to answer before the app stops waiting.
 const TIMINGS = { serverSelectionTimeoutMS: 13_000, heartbeatFrequencyMS: 2000 };
 
+// What a node answers when it loses its role, or shuts down, in the middle of a call.
+const CHANGE_OF_PRIMARY = [
+  91, // ShutdownInProgress
+  134, // ReadConcernMajorityNotAvailableYet
+  189, // PrimarySteppedDown
+  10107, // NotWritablePrimary
+  11600, // InterruptedAtShutdown
+  11602, // InterruptedDueToReplStateChange
+  13435, // NotPrimaryNoSecondaryOk
+  13436, // NotPrimaryOrSecondary
+];
+
 const timingsNotIn = (url) =>
   Object.fromEntries(
     Object.entries(TIMINGS).filter(([name]) => !new RegExp(`[?&]${name}=`, 'i').test(url)),
@@ -77,6 +89,7 @@ export const isDatabaseAway = (error) =>
   error instanceof mongoose.mongo.MongoServerSelectionError ||
   error instanceof mongoose.Error.MongooseServerSelectionError ||
   error instanceof mongoose.mongo.MongoNetworkError ||
+  (error instanceof mongoose.mongo.MongoServerError && CHANGE_OF_PRIMARY.includes(error.code)) ||
   Boolean(error.hasErrorLabel?.('RetryableWriteError')) ||
   // A bulk write wraps whatever stopped it.
   (error.errorResponse instanceof Error && isDatabaseAway(error.errorResponse));

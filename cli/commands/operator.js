@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
 
 import { Option } from 'commander';
 
 import { SetupError } from '../../server/lib/errors.js';
-import { callServer } from '../operator/connection.js';
+import { callServer, printBody } from '../operator/connection.js';
 import * as text from '../operator/text.js';
 
 const SCANS_IN_A_BATCH = 1000;
@@ -23,7 +22,7 @@ function clientOf(operator) {
     ask,
     print,
     show: async (linesOf, call, request) => print(await ask(call, request), linesOf),
-    download: async (call, request) => pipeline((await send(call, request)).body, process.stdout),
+    download: async (call, request) => printBody(await send(call, request)),
   };
 }
 

@@ -1,3 +1,5 @@
+import { pipeline } from 'node:stream/promises';
+
 import { SetupError } from '../../server/lib/errors.js';
 
 async function refusalFrom(response) {
@@ -25,3 +27,10 @@ export async function callServer(url, call, { query = {}, body } = {}) {
   if (!response.ok) throw await refusalFrom(response);
   return response;
 }
+
+/** Prints a reply as it arrives. A reader that has had enough, such as `head`, is no failure. */
+export const printBody = ({ body }) =>
+  pipeline(body, process.stdout).catch((error) => {
+    if (error.code === 'EPIPE') return;
+    throw new SetupError(`The output is incomplete (${error.message}). Run the command again.`);
+  });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { isDatabaseAway } from '../database.js';
 import { replicaSetUrl, withAdmin } from '../demo/mongod.js';
 import { startThreeNodes, withDatabase } from './support/database.js';
 import { assertBalanced, readLedger } from './support/ledger.js';
@@ -47,6 +48,14 @@ test('an order that only the primary holds is shown to nobody', async () => {
   assert.deepEqual(early, []);
   const order = await ordering;
   assert.deepEqual(await bodyOf(guest.get('/orders')), [order]);
+});
+
+test('a write that meets a change of primary, and that the driver cannot repeat, counts as away', async () => {
+  const [{ port }] = (await roles()).secondaries;
+  const failureOf = (work) =>
+    withDatabase(`mongodb://127.0.0.1:${port}/park?directConnection=true`, work).catch((e) => e);
+  assert.ok(isDatabaseAway(await failureOf((db) => db.collection('orders').deleteMany({ n: 1 }))));
+  assert.ok(!isDatabaseAway(await failureOf((db) => db.command({ nonsense: 1 }))));
 });
 
 test('killing the primary during a sale loses no acknowledged order, and selling resumes', async (t) => {
