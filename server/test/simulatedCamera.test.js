@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { existsSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { test } from 'node:test';
 
 import { scratchDir } from './support/database.js';
@@ -24,6 +26,29 @@ test('the demo gives a new selfie photos and a clip', await needsFfmpeg(), async
   assert.deepEqual(await kindsOf(guest), ['video', 'photo', 'photo', 'photo']);
   assert.equal(new Set(items.map(({ placeName }) => placeName)).size, 4);
   await download(guest, items[0].previewUrl).expect(200).expect('Content-Type', 'video/mp4');
+});
+
+test('the demo installs ffmpeg only once a clip is asked for', async (t) => {
+  const PATH = scratchDir();
+  const called = path.join(PATH, 'called');
+  writeFileSync(path.join(PATH, 'micromamba'), `#!/bin/sh\n: > '${called}'; exit 1`, {
+    mode: 0o755,
+  });
+  const bare = { PATH, XDG_CACHE_HOME: scratchDir(), PARK_DIR: parkWithRide() };
+  const server = await spawnServer({ ...bare, DEMO_FEEDS: 'on' });
+  t.after(() => server.stop());
+  const photographed = async (count) => {
+    const guest = await guestWithSelfie(server);
+    await until(async () => (await kindsOf(guest)).length >= count);
+    return guest;
+  };
+  const guest = await photographed(3);
+  // By another guest's second photo, the camera has come to the first one's clip.
+  await photographed(2);
+  assert.equal(existsSync(called), false);
+
+  await refused(guest.post('/demo/ride-camera', { kind: 'video' }), 503, 'videoUnavailable');
+  assert.equal(existsSync(called), true);
 });
 
 test('where ffmpeg cannot be had, photos work and a clip is refused with the reason', async (t) => {

@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 
 import { MINUTE_MS } from '../../../core/dates.js';
 import { HttpError } from '../errors.js';
-import { findProgram } from '../programs.js';
+import { findProgram, presentProgram } from '../programs.js';
 
 const LOOK_AGAIN_MS = 5 * MINUTE_MS;
 const RUN_OPTIONS = { timeout: 3 * MINUTE_MS, killSignal: 'SIGKILL', maxBuffer: 4_000_000 };
@@ -26,6 +26,12 @@ let found;
 
 /** The paths of `{ffmpeg, ffprobe}`, installed at first need, or null where they cannot be had. */
 export const findFfmpeg = () => (found ??= locate());
+
+/** Whether clips work with nothing to install. */
+export async function hasFfmpeg() {
+  const paths = ['ffmpeg', 'ffprobe'].map((name) => presentProgram(name, 'ffmpeg'));
+  return (await Promise.all(paths)).every(Boolean) && Boolean(await findFfmpeg());
+}
 
 /** Runs `ffmpeg` or `ffprobe`, and resolves to what it printed. */
 export async function runFfmpeg(name, args) {
