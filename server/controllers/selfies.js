@@ -9,7 +9,8 @@ import {
 } from '../services/selfies.js';
 import { sendFile } from './sendFile.js';
 
-const forGuest = (selfie) => selfie && selfieRecord(selfie, '/selfie/image');
+const forGuest = (selfie) =>
+  selfie && { ...selfieRecord(selfie, '/selfie/image'), imageKey: selfie.imageKey };
 
 const forCameras = (selfie) => ({
   change: selfie.change,
@@ -23,10 +24,11 @@ async function sendImageOf(userId, call) {
   await sendFile(call, { key: selfie.imageKey, contentType: 'image/jpeg' });
 }
 
-export const showSelfie = async ({ userId }) => ({
-  consent: CONSENT,
-  selfie: forGuest(await selfieOf(userId)),
-});
+/** Reads as the Selfie record that POST gives, and as the app's `{consent, selfie}`. */
+export async function showSelfie({ userId }) {
+  const selfie = forGuest(await selfieOf(userId));
+  return { ...selfie, consent: CONSENT, selfie };
+}
 
 export const saveSelfie = async ({ userId, file, body }) =>
   forGuest(await registerSelfie(userId, file, body.consentVersion));

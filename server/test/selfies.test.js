@@ -74,7 +74,8 @@ test('a selfie needs an explicit yes to the current text, whose version and time
   const selfie = await bodyOf(sendSelfie(guest, image, agreed));
   assert.equal(selfie.consentVersion, consent.version);
   assert.equal(selfie.consentedAt.slice(0, 13), TEST_NOW.slice(0, 13));
-  assert.deepEqual(await selfieOf(guest), selfie);
+  assert.ok(selfie.userId === guest.user.id && selfie.imageKey && selfie.registeredAt);
+  assert.deepEqual(await bodyOf(guest.get('/selfie')), { ...selfie, consent, selfie });
 });
 
 test("a phone's rotated 12-megapixel selfie comes out upright, with no metadata", async () => {
@@ -204,6 +205,17 @@ test('an upload that is abandoned leaves nothing on the disk', async () => {
   await until(async () => (await uploadFolders()).length === 1);
   upload.destroy();
   await until(async () => (await uploadFolders()).length === 0);
+});
+
+test('past 200 uploads at once the next is refused as busy, until one ends', async () => {
+  const guests = await atOnce(10, () => server.newGuest());
+  const uploads = guests.flatMap((guest) => Array.from({ length: 20 }, () => openUpload(guest)));
+  await until(async () => (await uploadFolders()).length === 200);
+  const late = await server.newGuest();
+  await refused(late.post('/selfie'), 503, 'busy');
+  for (const upload of uploads) upload.destroy();
+  await until(async () => (await uploadFolders()).length === 0);
+  await registerSelfie(late);
 });
 
 test('one guest cannot upload without end', async () => {

@@ -3,6 +3,8 @@ import sharp from 'sharp';
 import { lettering } from './lettering.js';
 
 const SIDE = 1080;
+// Scaled down any further, the strokes would blur away.
+const SMALLEST_SIDE = 270;
 const RAW = { width: SIDE, height: SIDE, channels: 4 };
 
 // Light strokes on dark ones show on any picture. The word and its rules repeat from edge to edge,
@@ -31,5 +33,9 @@ let drawn;
 /** The watermark for a picture of this size, as a sharp pipeline. It scales with the picture. */
 export async function watermarkFor({ width, height }) {
   drawn ??= sharp(Buffer.from(SHEET)).raw().toBuffer();
-  return sharp(await drawn, { raw: RAW }).resize(width, height, { fit: 'cover' });
+  const side = Math.max(width, height, SMALLEST_SIDE);
+  const [left, top] = [width, height].map((length) => Math.floor((side - length) / 2));
+  return sharp(await drawn, { raw: RAW })
+    .resize(side, side)
+    .extract({ left, top, width, height });
 }

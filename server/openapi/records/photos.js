@@ -10,9 +10,14 @@ const picture = {
   imageUrl: text,
 };
 
-export const selfie = record('Selfie', { userId: text, ...picture });
+export const selfie = record('Selfie', {
+  userId: text,
+  imageKey: text.describe('Names the picture; `imageUrl` fetches it'),
+  ...picture,
+});
 
 export const selfieSetup = z.object({
+  ...optional(selfie.shape),
   consent: z.object({ version: text, text }),
   selfie: selfie.nullable(),
 });

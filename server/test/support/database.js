@@ -14,10 +14,15 @@ import {
   withAdmin,
 } from '../../demo/mongod.js';
 
+const scratchDirs = [];
+process.once('exit', () => {
+  for (const dir of scratchDirs) rmSync(dir, { recursive: true, force: true, maxRetries: 3 });
+});
+
 /** A temporary folder that goes when this process ends. */
 export function scratchDir() {
   const dir = mkdtempSync(path.join(tmpdir(), 'park-test-'));
-  process.once('exit', () => rmSync(dir, { recursive: true, force: true, maxRetries: 3 }));
+  scratchDirs.push(dir);
   return dir;
 }
 

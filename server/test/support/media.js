@@ -1,12 +1,12 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import mongoose from 'mongoose';
 import sharp from 'sharp';
 
 import { parkFolder } from '../../../park/test/support/parks.js';
 import { findFfmpeg, runFfmpeg } from '../../lib/media/ffmpeg.js';
 import { inScratchFolder } from '../../lib/uploads.js';
+import { withDatabase } from './database.js';
 import { bodyOf, buy } from './sales.js';
 import { TEST_NOW } from './servers.js';
 
@@ -76,13 +76,9 @@ export const buyPass = (guest, visitDate) => buy(guest, { visitDate, productId: 
 export const download = (caller, url) => caller.get(url.replace(/^\/api/, '')).responseType('blob');
 
 /** The keys of every stored file, whole or in part. */
-export async function storedFileKeys(server) {
-  const client = new mongoose.mongo.MongoClient(server.env.MONGO_URL);
-  try {
-    const whole = await client.db().collection('media.files').distinct('_id');
-    const parts = await client.db().collection('media.chunks').distinct('files_id');
+export const storedFileKeys = (server) =>
+  withDatabase(server.env.MONGO_URL, async (db) => {
+    const whole = await db.collection('media.files').distinct('_id');
+    const parts = await db.collection('media.chunks').distinct('files_id');
     return [...new Set([...whole, ...parts])].sort();
-  } finally {
-    await client.close();
-  }
-}
+  });
