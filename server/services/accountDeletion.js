@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../../core/dates.js';
 import { log } from '../lib/log.js';
 import { inTransaction } from '../lib/transaction.js';
 import { ClosedAccount } from '../models/ClosedAccount.js';
+import { InboxMessage } from '../models/InboxMessage.js';
 import { Order } from '../models/Order.js';
 import { Session } from '../models/Session.js';
 import { Ticket } from '../models/Ticket.js';
@@ -10,7 +11,6 @@ import { forgetGroupsOf } from './groups.js';
 import { failOrder } from './holds.js';
 import { forgetItinerariesOf } from './itineraries.js';
 import { forgetMediaOf } from './media.js';
-import { forgetNotificationsOf } from './push.js';
 import { forgetReservationsOf } from './reservations.js';
 import { forgetSelfieOf } from './selfies.js';
 import { forgetAllFailures } from './throttle.js';
@@ -36,7 +36,7 @@ async function forgetRecords(userId, session) {
   await forgetReservationsOf(userId, session);
   await forgetGroupsOf(userId, session);
   await forgetItinerariesOf(userId, session);
-  await forgetNotificationsOf(userId, session);
+  await InboxMessage.deleteMany({ userId }, { session });
   await Session.deleteMany({ userId }, { session });
   return pending;
 }

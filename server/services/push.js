@@ -1,5 +1,4 @@
 import { inTransaction } from '../lib/transaction.js';
-import { InboxMessage } from '../models/InboxMessage.js';
 import { Session } from '../models/Session.js';
 
 const NO_TOKEN = { $unset: { pushToken: '' } };
@@ -38,9 +37,3 @@ export async function withPushTokens(userIds) {
 
 export const dropPushTokens = (tokens) =>
   Session.updateMany({ pushToken: { $in: tokens } }, NO_TOKEN);
-
-/** Removes a guest's push tokens and waiting messages, inside account deletion's transaction. */
-export async function forgetNotificationsOf(userId, session) {
-  await Session.updateMany({ userId }, NO_TOKEN, { session });
-  await InboxMessage.deleteMany({ userId }, { session });
-}

@@ -5,12 +5,10 @@ import mongoose from 'mongoose';
 
 import { parkFolder } from '../../park/test/support/parks.js';
 import { runtime } from '../lib/runtime.js';
-import { inTransaction } from '../lib/transaction.js';
 import { InboxMessage } from '../models/InboxMessage.js';
 import { NewsHandOut } from '../models/NewsHandOut.js';
 import { Session } from '../models/Session.js';
 import { handOutNews } from '../services/newsHandOut.js';
-import { forgetNotificationsOf } from '../services/push.js';
 import { pushSender } from '../services/pushSender.js';
 import { callerAt } from './support/client.js';
 import { newsItem, storeGuests, subscriber, titlesFor } from './support/news.js';
@@ -168,13 +166,13 @@ test('the local sender delivers a repeated batch once', async () => {
   assert.deepEqual([await titlesFor(early), await titlesFor(late)], [[], ['Hello']]);
 });
 
-test('test news needs the opt-in, and a forgotten guest leaves nothing behind', async () => {
+test('test news needs the opt-in, and a deleted account leaves nothing behind', async () => {
   await (await server.newGuest()).post('/demo/test-news', {}).expect(409);
   const guest = await subscriber(server);
   await guest.post('/demo/test-news', {}).expect(204);
   assert.deepEqual(await titlesFor(guest), ['Test: Title of yearly']);
 
-  await inTransaction((session) => forgetNotificationsOf(guest.user.id, session));
+  await guest.delete('/me').expect(204);
   assert.equal(await InboxMessage.exists({ userId: guest.user.id }), null);
-  assert.equal(await tokenOf(guest), null);
+  assert.equal(await Session.exists({ pushToken: guest.pushToken }), null);
 });
