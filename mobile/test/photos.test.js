@@ -124,6 +124,13 @@ test('a video streams with the guest’s token, and Share hands over its origina
   expect(screen.queryByText('Order Print')).toBeNull();
 });
 
+test('a video keeps its player while Android shows it full screen', async () => {
+  const { screen, setAppState, waitFor } = await openUnlocked('video');
+  const view = await waitFor(() => screen.UNSAFE_getByType('VideoView'));
+  await setAppState('background');
+  expect(screen.UNSAFE_queryByType('VideoView') === view).toBe(true);
+});
+
 test('a download after a refund saves nothing, and the pass is offered again', async () => {
   const { order, screen, press } = await openUnlocked();
   phone.pickedFolder = PICTURES;

@@ -1,8 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsActive } from '../../hooks/useIsActive';
 import { usePrivateSource } from '../../hooks/usePrivateSource';
 import { colors, radius } from '../../theme';
 import { NotShown } from './NotShown';
@@ -24,10 +24,11 @@ function Player({ source, onError }) {
 
 /** A video's preview, streamed and never cached. Leaving the screen stops it. `style` sizes it. */
 export function PrivateVideo({ item, label, style }) {
-  const active = useIsActive();
+  // Not useIsActive: Android's full-screen player puts the app in the background.
+  const focused = useIsFocused();
   const { source, failed, fail, retry } = usePrivateSource(item.previewUrl);
   if (failed) return <NotShown what="video" onRetry={retry} />;
-  if (!source || !active) return <PrivatePicture path={item.thumbnailUrl} style={style} />;
+  if (!source || !focused) return <PrivatePicture path={item.thumbnailUrl} style={style} />;
   return (
     <View role="group" aria-label={label} style={[styles.frame, style]}>
       <Player source={source} onError={fail} />
