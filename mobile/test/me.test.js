@@ -8,7 +8,7 @@ const server = withServer();
 const guestTraces = () => [
   ...[...phone.storage.keys()].filter((key) => /\/(guest\/|profile)/.test(key)),
   ...phone.keychain.keys(),
-  ...phone.files.keys(),
+  ...[...phone.files.keys()].filter((uri) => uri.startsWith('file:///cache/')),
 ];
 
 test('a new name needs no password, and a new email does', async () => {
@@ -54,8 +54,9 @@ test('deletion offers a picture of each ticket, then leaves nothing on the phone
   // The test renderer has no native view to draw.
   const drawing = preview.find(({ instance }) => instance?.toDataURL).instance;
   drawing.toDataURL = (done) => done(btoa('a picture'));
+  phone.pickedFolder = 'content://storage/tree/primary%3APictures';
   await press('Save picture');
-  await waitFor(() => expect(phone.shared.at(-1).uri).toContain(ticket.shortCode));
+  await screen.findByText('Saved to Pictures.');
   await waitFor(() => expect(isOnPhone(ticket)).toBe(true));
 
   await press('Delete my account');
@@ -67,6 +68,8 @@ test('deletion offers a picture of each ticket, then leaves nothing on the phone
   await screen.findByText('Your account is deleted.');
 
   await waitFor(() => expect(guestTraces()).toEqual([]));
+  const saved = phone.files.get(`${phone.pickedFolder}/ticket-${ticket.shortCode}.png`);
+  expect(String(saved)).toBe('a picture');
   const stored = [...phone.storage].join();
   for (const trace of ['Zarembski', guest.email, guest.user.id])
     expect(stored).not.toContain(trace);

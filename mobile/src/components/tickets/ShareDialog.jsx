@@ -2,9 +2,10 @@ import { mdiDownloadOutline, mdiShareVariantOutline } from '@mdi/js';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sharePicture } from '../../device/sharePicture';
+import { fileFromBase64, saveFile, shareFile } from '../../device/files';
 import { useAction } from '../../hooks/useAction';
 import { colors, radius } from '../../theme';
+import { toastDone } from '../../utils/toast';
 import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Notice } from '../Notice';
@@ -20,18 +21,27 @@ const WORDING = {
   save: { verb: 'Save', icon: mdiDownloadOutline, advice: 'keep it where only you can see it' },
 };
 
-/** Hands a ticket's picture to the phone's share sheet, to `send` or to `save`. */
+/** Hands a ticket's picture to the share sheet, to `send`, or copies it to a folder, to `save`. */
 export function ShareDialog({ ticket, parkName, purpose = 'send', onClose }) {
   const { verb, icon, advice } = WORDING[purpose];
   const picture = useRef(null);
   const [failure, setFailure] = useState();
   const [send, busy] = useAction(async () => {
     const base64 = await new Promise((resolve) => picture.current.toDataURL(resolve, PICTURE));
-    await sharePicture({
-      base64,
+    const about = {
       fileName: `ticket-${ticket.shortCode}.png`,
       title: `Ticket for ${ticket.holderName}`,
-    });
+      contentType: 'image/png',
+    };
+    const file = fileFromBase64(base64, about);
+    if (purpose === 'send') {
+      await shareFile(file, about);
+    } else {
+      // A share sheet need not offer to save, and never says whether it did.
+      const folder = await saveFile(file);
+      if (folder === null) return;
+      toastDone(`Saved to ${folder}.`);
+    }
     onClose();
   }, setFailure);
 
