@@ -1,5 +1,4 @@
 import { listNotifications, notify, withdraw } from '../device/notifications';
-import { placesResource } from './guide';
 import { askToNotify, useNotificationPermission } from './notificationPermission';
 import { parkResource, parkTimeOf } from './park';
 import { reservationsResource } from './queue';
@@ -17,12 +16,11 @@ function wantsReminders() {
   return token !== null && user.notifyVq;
 }
 
-function reminderFor({ id, placeId, start, end }, park) {
-  const place = dataOf(placesResource)?.find((each) => each.id === placeId);
+function reminderFor({ id, placeName, start, end }, park) {
   return {
     id: PREFIX + id,
     channel: 'queue',
-    title: place ? `Time to ride ${place.name}` : 'Time to ride',
+    title: `Time to ride ${placeName}`,
     body: `Your return window is open until ${parkTimeOf(park).local(end).time}.`,
     path: '/reservations',
     at: Date.parse(start) - park.clockOffsetMs,
@@ -34,7 +32,6 @@ async function wantedReminders() {
   if (!useSession.getState().known) return null;
   if (!wantsReminders()) return [];
   await Promise.all([reservationsResource.restore(), parkResource.restore()]);
-  if (booked()?.length > 0) await placesResource.restore();
   const park = dataOf(parkResource);
   if (!booked() || park?.clockOffsetMs === undefined) return null;
   return booked()
