@@ -36,6 +36,17 @@ test('a plan is made, reordered aloud, and read after a cold start in airplane m
   expect(namesOn(offline.screen)).toEqual([second, first, ...rest]);
 });
 
+test('leaving the questions half answered asks first', async () => {
+  const { screen, press } = await launchApp({ path: '/itinerary/setup' });
+  await press('With children', 'radio');
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByRole('radio', { name: 'With children', checked: true })).toBeTruthy();
+  await press('Back');
+  await press('Discard');
+  await screen.findByText('Start itinerary');
+});
+
 test('a change made on another phone is shown, not overwritten', async () => {
   const guest = await server.newGuest();
   const plan = await planFor(guest, '2027-07-12');

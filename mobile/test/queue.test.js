@@ -1,4 +1,4 @@
-import { countdownText } from '../src/utils/queueText';
+import { countdownText, holdersText } from '../src/utils/queueText';
 import { launchApp } from './support/app';
 import { withServer } from './support/server';
 import { issueTickets } from './support/tickets';
@@ -55,6 +55,40 @@ test('leaving a group with unsaved changes asks first', async () => {
   await screen.findByText('No groups yet');
 });
 
+test('a group that is being typed outlasts a refused token', async () => {
+  const { guest } = await guestWith(['Ann']);
+  const { screen, press, fireEvent } = await launchApp({ path: '/group', guest });
+  fireEvent.changeText(await screen.findByLabelText('Group name'), 'Still here');
+  await press(/Ann/, 'checkbox');
+  await guest.post('/auth/logout');
+  await press('Save group');
+  await press('Sign in');
+  fireEvent.changeText(await screen.findByLabelText('Email'), guest.email);
+  fireEvent.changeText(screen.getByLabelText('Password'), guest.password);
+  await press('Sign in');
+  await press('Save group');
+  expect(await screen.findByText('Group saved.')).toBeTruthy();
+});
+
+test('after a refused token, the saved reservations show with a way to sign in', async () => {
+  const { guest, ticketIds } = await guestWith(['Ann']);
+  await bookNoon(guest, { ticketIds });
+  await (await launchApp({ path: '/reservations', guest })).screen.findByText('12:00–12:15');
+  await guest.post('/auth/logout');
+  const { screen } = await launchApp({ path: '/reservations' });
+  await screen.findByText('Sign in to book or cancel a ride.');
+  expect(screen.getByText('12:00–12:15')).toBeTruthy();
+});
+
+test('the party stays chosen for another ride', async () => {
+  const { guest } = await guestWith(['Ann', 'Ben']);
+  const { screen, press } = await launchApp({ path: '/queue?placeId=ashwing', guest });
+  await press(/^Ben/, 'radio');
+  await press(/Change ride/);
+  await press(/^Pyroclast/);
+  expect(await screen.findByRole('radio', { name: /^Ben/, checked: true })).toBeTruthy();
+});
+
 test('a booking made on another phone is refused in its own words, not as a full slot', async () => {
   const { guest, ticketIds } = await guestWith(['Ann']);
   const { screen, press } = await launchApp({ path: '/queue?placeId=ashwing', guest });
@@ -89,6 +123,22 @@ test('booking needs a sign-in and a ticket for today', async () => {
   await issueTickets(guest, ['Ann'], '2027-07-11');
   ({ screen } = await launchApp({ path: '/queue?placeId=ashwing', guest }));
   expect(await screen.findByText('No ticket for today')).toBeTruthy();
+});
+
+test('a party that is part-way through the scanner says how many have passed', async () => {
+  const guest = await server.newGuest();
+  const tickets = await issueTickets(guest, ['Ann', 'Ben']);
+  await bookNoon(guest, { ticketIds: tickets.map(({ id }) => id) });
+  await setClock('12:01');
+  const [{ id: scanId, qrPayload }] = tickets;
+  await server.operator.post('/operator/ride-scans', { qrPayload, placeId: 'pyroclast', scanId });
+  const { screen } = await launchApp({ path: '/reservations', guest });
+  expect(await screen.findByText('1 of 2')).toBeTruthy();
+});
+
+test('a name on several tickets is given once', () => {
+  const tickets = ['Ann', 'Ben', 'Ann'].map((holderName, id) => ({ id, holderName }));
+  expect(holdersText([0, 1, 2, 3], tickets)).toBe('Ann × 2, Ben, Guest');
 });
 
 test.each([

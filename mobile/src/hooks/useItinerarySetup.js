@@ -58,6 +58,7 @@ export function useItinerarySetup(earlier) {
     isOpen,
     arrivals,
     answers: { ...wished, arrival },
+    answered: Object.keys(given).length > 0,
     change: (changes) => setGiven((last) => ({ ...last, ...changes })),
   };
 }

@@ -1,14 +1,17 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { confirm } from '../stores/confirmation';
 
-/** Asks before leaving a form with `unsaved` changes. Returns `leave()`, which does not ask. */
+/**
+ * Asks before leaving a form with `unsaved` changes. Returns `leave()`, which does not ask: it goes
+ * back, or wherever a navigation action says.
+ */
 export function useLeaveGuard(unsaved) {
   const navigation = useNavigation();
-  const [finished, setFinished] = useState(false);
+  const [exit, setExit] = useState(null);
 
-  usePreventRemove(unsaved && !finished, async ({ data }) => {
+  usePreventRemove(unsaved && !exit, async ({ data }) => {
     const agreed = await confirm({
       title: 'Discard your changes?',
       message: 'They have not been saved.',
@@ -20,8 +23,8 @@ export function useLeaveGuard(unsaved) {
   });
 
   useEffect(() => {
-    if (finished && navigation.isFocused()) navigation.goBack();
-  }, [finished, navigation]);
+    if (exit && navigation.isFocused()) navigation.dispatch(exit);
+  }, [exit, navigation]);
 
-  return () => setFinished(true);
+  return (action) => setExit(action ?? CommonActions.goBack());
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { hasEnded, placesLeft } from '../../../../core/queue';
 import { useBooking } from '../../hooks/useBooking';
@@ -33,13 +32,13 @@ const shortfallOf = (slot, { ticketIds }) =>
   `That slot has only ${plural(placesLeft(slot), 'place')} left, and there are ${ticketIds.length} of you. Choose another time.`;
 
 /** The party and the slot for one ride. `tickets` are today's usable ones. */
-export function BookingForm({ title, place, tickets, queue, onChangeRide, onBooked }) {
+export function BookingForm({ title, place, tickets, queue, who, onWho, onChangeRide, onBooked }) {
   const { clock, status } = queue;
   const navigation = useNavigation();
   const offline = useOffline();
   const slots = useResource(slotsResource(place.id), { pollMs: POLL_MS });
   const groups = queue.groups.filter(({ visitDate }) => visitDate === clock.today);
-  const [choice, setChoice] = useState({ alone: groups.length === 0 });
+  const choice = who ?? { alone: groups.length === 0 };
   const party = partyFrom(choice, groups, tickets);
   const booking = useBooking({
     placeId: place.id,
@@ -55,7 +54,7 @@ export function BookingForm({ title, place, tickets, queue, onChangeRide, onBook
   const problem = !clash && (shortfall || booking.refusal);
 
   function chooseParty(next) {
-    setChoice(next);
+    onWho(next);
     booking.forgetRefusal();
   }
 

@@ -4,6 +4,7 @@ import { MAX_GROUP_NAME, MAX_PARTY, partyFault, sameMembers } from '../../../../
 import { useAction } from '../../hooks/useAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOffline } from '../../hooks/useOffline';
+import { useSignedIn } from '../../hooks/useSignedIn';
 import { confirm } from '../../stores/confirmation';
 import { removeGroup, saveGroup } from '../../stores/queue';
 import { toastDone } from '../../utils/toast';
@@ -18,11 +19,13 @@ import { GroupMembers } from './GroupMembers';
 const BLANK = { name: '', ticketIds: [] };
 
 /** Makes or edits a group from `tickets`, the usable ones. The first one ticked sets its date. */
-export function GroupForm({ group = BLANK, tickets, queue: { groups, active, clock, status } }) {
+export function GroupForm({ group = BLANK, tickets, queue, notice }) {
+  const { groups, active, clock, status } = queue;
   const [name, setName] = useState(group.name);
   const [tickedIds, setTickedIds] = useState(group.ticketIds);
   const [refusal, setRefusal] = useState();
-  const offline = useOffline();
+  const signedIn = useSignedIn();
+  const cutOff = useOffline() || !signedIn;
   const leave = useLeaveGuard(name !== group.name || !sameMembers(tickedIds, group.ticketIds));
 
   // A ticket that is refunded meanwhile drops out.
@@ -38,7 +41,8 @@ export function GroupForm({ group = BLANK, tickets, queue: { groups, active, clo
   }
 
   function refused(error) {
-    setRefusal(error);
+    // The notice asks for a sign-in, and goes once that is done.
+    setRefusal(error.status === 401 ? undefined : error);
     status.refresh();
   }
 
@@ -62,7 +66,7 @@ export function GroupForm({ group = BLANK, tickets, queue: { groups, active, clo
   const footer = (
     <>
       {refusal && !nameFault && <Notice tone="red" text={refusal.message} />}
-      <Button title="Save group" busy={saving} disabled={offline || removing} onPress={save} />
+      <Button title="Save group" busy={saving} disabled={cutOff || removing} onPress={save} />
     </>
   );
 
@@ -72,6 +76,7 @@ export function GroupForm({ group = BLANK, tickets, queue: { groups, active, clo
       subtitle={`Up to ${MAX_PARTY} tickets for one date`}
       footer={footer}
     >
+      {notice}
       <Card>
         <Field
           label="Group name"
@@ -104,7 +109,7 @@ export function GroupForm({ group = BLANK, tickets, queue: { groups, active, clo
           title="Delete group"
           look="danger"
           busy={removing}
-          disabled={offline || locked || saving}
+          disabled={cutOff || locked || saving}
           onPress={remove}
         />
       )}

@@ -1,4 +1,5 @@
 import { dateText } from '../../utils/dateText';
+import { ticketText } from '../../utils/queueText';
 import { visitsOf } from '../../utils/visits';
 import { Card } from '../Card';
 import { ChoiceRow } from '../ChoiceRow';
@@ -17,7 +18,7 @@ export function GroupMembers({ tickets, today, chosenIds, otherGroups, locked, o
           <ChoiceRow
             key={ticket.id}
             title={ticket.holderName}
-            detail={other ? `Already in ${other.name}` : ticket.productName}
+            detail={other ? `Already in ${other.name}` : ticketText(ticket)}
             chosen={chosenIds.includes(ticket.id)}
             disabled={locked || Boolean(other)}
             onChange={(chosen) => onToggle(ticket, chosen)}

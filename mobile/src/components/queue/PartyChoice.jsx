@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { holdersText } from '../../utils/queueText';
+import { holdersText, ticketText } from '../../utils/queueText';
 import { Card } from '../Card';
 import { ChoiceRow } from '../ChoiceRow';
 import { Section } from '../Section';
@@ -44,14 +44,14 @@ export function PartyChoice({ groups, tickets, value, onChange }) {
           <Text variant="overline" color="orangeInk">
             Which ticket is yours?
           </Text>
-          {tickets.map(({ id, holderName, productName, shortCode }) => (
+          {tickets.map((ticket) => (
             <ChoiceRow
-              key={id}
+              key={ticket.id}
               role="radio"
-              title={holderName}
-              detail={`${productName} · ${shortCode}`}
-              chosen={value.ticketId === id}
-              onChange={() => onChange({ alone: true, ticketId: id })}
+              title={ticket.holderName}
+              detail={ticketText(ticket)}
+              chosen={value.ticketId === ticket.id}
+              onChange={() => onChange({ alone: true, ticketId: ticket.id })}
             />
           ))}
         </Card>

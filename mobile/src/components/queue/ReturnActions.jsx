@@ -11,6 +11,7 @@ import { countdownText } from '../../utils/queueText';
 import { toastDone, toastError } from '../../utils/toast';
 import { Button } from '../Button';
 import { Text } from '../Text';
+import { ValueRow } from '../ValueRow';
 
 function refused(error) {
   toastError(error);
@@ -41,6 +42,9 @@ export function ReturnActions({ reservation, now }) {
 
   return (
     <>
+      {passedTicketIds.length > 0 && (
+        <ValueRow label="Scanned" value={`${passedTicketIds.length} of ${ticketIds.length}`} />
+      )}
       <Text variant="title" color="orangeInk" role="timer">
         {started
           ? `Ride now: ${countdownText(Date.parse(end) - now)} left`

@@ -2,12 +2,11 @@ import { mdiMapMarkerPath, mdiPlus } from '@mdi/js';
 
 import { Button } from '../../components/Button';
 import { ChipChoice } from '../../components/ChipChoice';
+import { GuestStatus } from '../../components/GuestStatus';
 import { IconButton } from '../../components/IconButton';
 import { StopList } from '../../components/itinerary/StopList';
 import { Notice } from '../../components/Notice';
-import { ResourceStatus } from '../../components/ResourceStatus';
 import { Screen } from '../../components/Screen';
-import { SignInPrompt } from '../../components/SignInPrompt';
 import { StateCard } from '../../components/StateCard';
 import { useItineraries } from '../../hooks/useItineraries';
 import { useOffline } from '../../hooks/useOffline';
@@ -50,11 +49,11 @@ export default function ItineraryScreen({ navigation, route }) {
         )
       }
     >
-      {signedIn ? (
-        <ResourceStatus of={status} what="your itinerary" />
-      ) : (
-        <SignInPrompt reason="Sign in to plan your day and keep it on this phone." />
-      )}
+      <GuestStatus
+        of={status}
+        what="your itinerary"
+        reason="Sign in to plan your day and keep it on this phone."
+      />
       {status.saveFailed && (
         <Notice
           tone="gold"

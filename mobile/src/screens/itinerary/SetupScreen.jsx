@@ -1,4 +1,5 @@
 import { mdiCalendarRemoveOutline } from '@mdi/js';
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { CHILD_HEIGHT_RULE } from '../../../../core/heightRule';
@@ -13,6 +14,7 @@ import { StateCard } from '../../components/StateCard';
 import { useAction } from '../../hooks/useAction';
 import { editItinerary, useItineraries } from '../../hooks/useItineraries';
 import { prefsFrom, useItinerarySetup } from '../../hooks/useItinerarySetup';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useOffline } from '../../hooks/useOffline';
 import { useOpenSignIn, useSignedIn } from '../../hooks/useSignedIn';
 import { confirm } from '../../stores/confirmation';
@@ -32,7 +34,7 @@ const mayReplace = (date) =>
   });
 
 /** The route's `date` is a plan to start from, and `add` a place that the new one must include. */
-export default function SetupScreen({ navigation, route: { params } }) {
+export default function SetupScreen({ route: { params } }) {
   const { plans, today } = useItineraries();
   const form = useItinerarySetup(plans.find((plan) => plan.date === params?.date));
   const { status, day, answers } = form;
@@ -40,6 +42,7 @@ export default function SetupScreen({ navigation, route: { params } }) {
   const signedIn = useSignedIn();
   const openSignIn = useOpenSignIn();
   const offline = useOffline();
+  const leave = useLeaveGuard(form.answered);
   const [faults, setFaults] = useState({});
 
   const [generate, busy] = useAction(
@@ -53,7 +56,7 @@ export default function SetupScreen({ navigation, route: { params } }) {
       if (params?.add && !plan.stops.some(({ placeId }) => placeId === params.add)) {
         await editItinerary(plan, { add: params.add }).catch(toastError);
       }
-      navigation.popTo('Itinerary', { date });
+      leave(StackActions.popTo('Itinerary', { date }));
     },
     ({ message }) => setFaults({ refusal: message }),
   );

@@ -1,7 +1,6 @@
+import { GuestStatus } from '../../components/GuestStatus';
 import { SelfieForm } from '../../components/photos/SelfieForm';
-import { ResourceStatus } from '../../components/ResourceStatus';
 import { Screen } from '../../components/Screen';
-import { SignInPrompt } from '../../components/SignInPrompt';
 import { useResource } from '../../hooks/useResource';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { selfieResource } from '../../stores/photos';
@@ -13,11 +12,7 @@ export default function PhotoSetupScreen() {
   const stage = setup.data?.selfie ? 'registered' : 'empty';
   return (
     <Screen key={stage} title="Photo+ Setup" onRefresh={setup.refresh}>
-      {signedIn ? (
-        <ResourceStatus of={setup} what="Photo+" />
-      ) : (
-        <SignInPrompt reason="Sign in to get your ride photos." />
-      )}
+      <GuestStatus of={setup} what="Photo+" reason="Sign in to get your ride photos." />
       {signedIn && setup.data && <SelfieForm {...setup.data} />}
     </Screen>
   );

@@ -2,12 +2,11 @@ import { mdiRun } from '@mdi/js';
 import { useState } from 'react';
 
 import { canQueue } from '../../../../core/queue';
+import { GuestStatus } from '../../components/GuestStatus';
 import { Booked } from '../../components/queue/Booked';
 import { BookingForm } from '../../components/queue/BookingForm';
 import { NeedsTickets } from '../../components/queue/NeedsTickets';
-import { QueueWaiting } from '../../components/queue/QueueWaiting';
 import { RideChoice } from '../../components/queue/RideChoice';
-import { ResourceStatus } from '../../components/ResourceStatus';
 import { Screen } from '../../components/Screen';
 import { StateCard } from '../../components/StateCard';
 import { useQueueData } from '../../hooks/useQueueData';
@@ -33,11 +32,13 @@ export default function BookQueueScreen({ route, navigation }) {
   const queue = useQueueData(places);
   const signedIn = useSignedIn();
   const [booked, setBooked] = useState();
+  // Kept here, so that trying another ride does not ask again who is riding.
+  const [who, setWho] = useState();
 
-  if (!queue.ready || !signedIn) {
-    const reason = 'Sign in to book a ride.';
-    return <QueueWaiting title={TITLE} status={queue.status} what="the queue" reason={reason} />;
-  }
+  const status = (
+    <GuestStatus of={queue.status} what="the queue" reason="Sign in to book a ride." />
+  );
+  if (!queue.ready || !signedIn) return <Screen title={TITLE}>{status}</Screen>;
   if (booked) return <Booked title={TITLE} reservation={booked} queue={queue} />;
 
   const { today } = queue.clock;
@@ -54,6 +55,8 @@ export default function BookQueueScreen({ route, navigation }) {
         place={place}
         tickets={tickets}
         queue={queue}
+        who={who}
+        onWho={setWho}
         onChangeRide={() => chooseRide(undefined)}
         onBooked={setBooked}
       />
@@ -61,7 +64,7 @@ export default function BookQueueScreen({ route, navigation }) {
   }
   return (
     <Screen title={TITLE} subtitle="Book a time to ride today." onRefresh={queue.status.refresh}>
-      <ResourceStatus of={queue.status} what="the queue" />
+      {status}
       {tickets.length > 0 ? (
         <RideList rides={rides} onChoose={chooseRide} />
       ) : (

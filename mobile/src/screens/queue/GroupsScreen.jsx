@@ -2,9 +2,8 @@ import { mdiAccountGroupOutline, mdiPlus } from '@mdi/js';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { GuestStatus } from '../../components/GuestStatus';
 import { MenuRow } from '../../components/MenuRow';
-import { QueueWaiting } from '../../components/queue/QueueWaiting';
-import { ResourceStatus } from '../../components/ResourceStatus';
 import { Screen } from '../../components/Screen';
 import { StateCard } from '../../components/StateCard';
 import { useOffline } from '../../hooks/useOffline';
@@ -14,16 +13,15 @@ import { shortDate } from '../../utils/dateText';
 import { holdersText } from '../../utils/queueText';
 
 const TITLE = 'Boarding Groups';
-const WHAT = 'your groups';
 
 export default function GroupsScreen({ navigation }) {
   const { ready, status, groups, tickets, clock } = useQueueData();
   const signedIn = useSignedIn();
   const offline = useOffline();
-  if (!ready || !signedIn) {
-    const reason = 'Sign in to see your boarding groups.';
-    return <QueueWaiting title={TITLE} status={status} what={WHAT} reason={reason} />;
-  }
+  const notice = (
+    <GuestStatus of={status} what="your groups" reason="Sign in to see your boarding groups." />
+  );
+  if (!ready || !signedIn) return <Screen title={TITLE}>{notice}</Screen>;
 
   const current = groups
     .filter(({ visitDate }) => visitDate >= clock.today)
@@ -32,7 +30,7 @@ export default function GroupsScreen({ navigation }) {
 
   return (
     <Screen title={TITLE} subtitle="Book rides together." onRefresh={status.refresh}>
-      <ResourceStatus of={status} what={WHAT} />
+      {notice}
       <Button
         title="New group"
         icon={mdiPlus}

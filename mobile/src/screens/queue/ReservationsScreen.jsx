@@ -3,10 +3,9 @@ import { useState } from 'react';
 
 import { hasEnded, reservationStatus } from '../../../../core/queue';
 import { Button } from '../../components/Button';
-import { QueueWaiting } from '../../components/queue/QueueWaiting';
+import { GuestStatus } from '../../components/GuestStatus';
 import { ReservationCard } from '../../components/queue/ReservationCard';
 import { ReturnActions } from '../../components/queue/ReturnActions';
-import { ResourceStatus } from '../../components/ResourceStatus';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { StateCard } from '../../components/StateCard';
@@ -18,7 +17,6 @@ import { reservationsResource } from '../../stores/queue';
 import { ticketsResource } from '../../stores/tickets';
 
 const TITLE = 'My Reservations';
-const WHAT = 'your reservations';
 const POLL_MS = 30_000;
 const PAST_AT_A_TIME = 10;
 
@@ -36,11 +34,14 @@ export default function ReservationsScreen({ navigation }) {
   const offline = useOffline();
   const [pastShown, setPastShown] = useState(PAST_AT_A_TIME);
 
-  if (!reservations.data || !parkTime) {
-    const status = reservations.data ? park : reservations;
-    const reason = 'Sign in to see your reservations.';
-    return <QueueWaiting title={TITLE} status={status} what={WHAT} reason={reason} />;
-  }
+  const notice = (
+    <GuestStatus
+      of={reservations.data && !parkTime ? park : reservations}
+      what="your reservations"
+      reason={`Sign in to ${reservations.data ? 'book or cancel a ride' : 'see your reservations'}.`}
+    />
+  );
+  if (!reservations.data || !parkTime) return <Screen title={TITLE}>{notice}</Screen>;
 
   const upcoming = reservations.data
     .filter((reservation) => isUpcoming(reservation, now))
@@ -61,7 +62,7 @@ export default function ReservationsScreen({ navigation }) {
 
   return (
     <Screen title={TITLE} onRefresh={reservations.refresh}>
-      <ResourceStatus of={reservations} what={WHAT} />
+      {notice}
       {upcoming.length > 0 ? (
         <Section title="Upcoming">{upcoming.map(cardFor)}</Section>
       ) : (
