@@ -5,7 +5,7 @@ import { TEST_TODAY } from '../server/test/support/servers.js';
 import { openPark } from './support/park.js';
 import { press, see, shot } from './support/phone.js';
 
-const { server, newPhone } = await openPark();
+const { server, newPhone, openAs } = await openPark();
 const places = new Map(
   (await server.visitor.get('/places')).body.map((place) => [place.name, place]),
 );
@@ -23,12 +23,6 @@ async function guestWithPlan(date, changes) {
   const prefs = { thrill: 3, withChildren: false, dining: 'none', arrival: '09:30', ...changes };
   const { body: plan } = await guest.post('/itineraries', { date, prefs }).expect(201);
   return { guest, plan };
-}
-
-async function openAs(t, guest, link, options) {
-  const phone = await newPhone(t, options);
-  await phone.signIn(guest);
-  return phone.open(link);
 }
 
 test('acceptance 9: a gentle day with children keeps to heights, 12 stops and hours', async (t) => {
@@ -66,7 +60,7 @@ test('acceptance 9: a gentle day with children keeps to heights, 12 stops and ho
 test('stops are moved, removed, added and ticked off, and the times follow', async (t) => {
   const { guest, plan } = await guestWithPlan(LATER);
   const [first, second, third] = plan.stops;
-  const page = await openAs(t, guest, '/itinerary');
+  const { page } = await openAs(t, guest, '/itinerary');
   await press(page, `Move ${second.name} earlier`);
   await seeAt(page, 0, second.name);
   assert.ok((await timesOn(page))[0] < second.plannedAt);
@@ -96,7 +90,7 @@ test('stops are moved, removed, added and ticked off, and the times follow', asy
 
 test('a stop that is pushed past closing stays, and says so', async (t) => {
   const { guest, plan } = await guestWithPlan(LATER, { arrival: '20:00' });
-  const page = await openAs(t, guest, '/places/pyroclast', {
+  const { page } = await openAs(t, guest, '/places/pyroclast', {
     viewport: { width: 320, height: 640 },
   });
   await press(page, 'Add to itinerary');
@@ -109,7 +103,7 @@ test('a stop that is pushed past closing stays, and says so', async (t) => {
 });
 
 test('adding a place with no itinerary starts one that includes it', async (t) => {
-  const page = await openAs(t, await server.newGuest(), '/places/pyroclast');
+  const { page } = await openAs(t, await server.newGuest(), '/places/pyroclast');
   await see(page, 'Book VQ');
   await shot(page, 'itinerary-place');
   await press(page, 'Add to itinerary');

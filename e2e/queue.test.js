@@ -15,7 +15,7 @@ import { TEST_NOW } from '../server/test/support/servers.js';
 import { openPark } from './support/park.js';
 import { press, see, shot } from './support/phone.js';
 
-const { server, newPhone } = await openPark();
+const { server, openAs } = await openPark();
 beforeEach(() => server.setClock(TEST_NOW));
 
 const family = () => guestWith(server, 3, { holderNames: ['Ann', 'Ben', 'Cat'] });
@@ -24,11 +24,8 @@ const statusesOf = async (guest) =>
   (await bodyOf(guest.get('/reservations'))).map(({ placeId, status }) => `${placeId} ${status}`);
 
 /** A phone on the other side of the world, so that every time shown must be the park's. */
-async function openAt(t, guest, link, options) {
-  const phone = await newPhone(t, { timezoneId: 'Asia/Tokyo', ...options });
-  await phone.signIn(guest);
-  return { phone, page: await phone.open(link) };
-}
+const openAt = (t, guest, link, options) =>
+  openAs(t, guest, link, { timezoneId: 'Asia/Tokyo', ...options });
 
 test('acceptance 6: three tickets make a group, and one for another date is rejected', async (t) => {
   const guest = await family();

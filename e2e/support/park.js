@@ -22,5 +22,12 @@ export async function openPark(env) {
     return phone;
   }
 
-  return { server, newPhone };
+  /** Signs `guest` in on a new phone, then starts the app afresh at `link`. */
+  async function openAs(t, guest, link, options) {
+    const phone = await newPhone(t, options);
+    await phone.signIn(guest);
+    return { phone, page: await phone.open(link) };
+  }
+
+  return { server, newPhone, openAs };
 }
