@@ -1,3 +1,5 @@
+import { foldedWords } from '../foldText.js';
+import { CATEGORIES } from '../placeCategories.js';
 import { atTheGate, timeOrder } from './timing.js';
 
 const NOON = 12 * 60;
@@ -13,8 +15,24 @@ function mealTime({ starts, closes }) {
   return Math.max(starts, usual);
 }
 
+/** Words that give away the category of a place that lists none. The first that matches wins. */
+const TELLING_WORDS = Object.entries({
+  snack: /\b(ice cream|gelato|cone|treat|sweet|cake|donut|pretzel|popcorn|smoothie)s?\b/,
+  restaurant:
+    /\b(restaurant|diner|bistro|brasserie|trattoria|steakhouse|brewhouse|tavern|buffet)\b/,
+  quick: /\b(grill|kitchen|pizza|pizzeria|burger|chicken|bbq|smokehouse|taco|noodle|deli)s?\b/,
+  cafe: /\b(cafe|coffee|tea)\b/,
+});
+
+function categoryByName(name) {
+  const words = foldedWords(name).join(' ');
+  return TELLING_WORDS.find(([, telling]) => telling.test(words))?.[0];
+}
+
 /** Lower is better: a proper meal, then the style asked for, then a kitchen before a café. */
-function mismatch({ category, diningStyle }, wanted) {
+function mismatch(place, wanted) {
+  const category = place.category || categoryByName(place.name);
+  const diningStyle = place.diningStyle ?? CATEGORIES[category]?.defaults.diningStyle;
   const style = diningStyle === wanted ? 0 : diningStyle ? 2 : 1;
   return NOT_A_MEAL.includes(category) * 6 + style * 2 + (category === 'cafe');
 }
@@ -38,8 +56,9 @@ export function mealChoices(visit, places) {
   const inTime = served
     .filter(({ start }) => start <= Math.max(mealAt, served[0].start) + OPENS_IN_TIME_MIN)
     .map(({ stop }) => stop);
-  const best = Math.min(...inTime.map(({ place }) => mismatch(place, dining)));
-  return inTime.filter(({ place }) => mismatch(place, dining) === best);
+  const mismatches = inTime.map(({ place }) => mismatch(place, dining));
+  const best = Math.min(...mismatches);
+  return inTime.filter((_, index) => mismatches[index] === best);
 }
 
 /** Of the `meals`, those that are the nearest to one of the `stops`. */

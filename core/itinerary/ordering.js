@@ -4,12 +4,33 @@ import { timeOrder } from './timing.js';
 const MEAL_LATE_MIN = 30;
 const LONG_GAP_MIN = 30;
 
+/** Negative when `a` ranks above `b`: by thrill match, then by lowest wait. */
+export const compareRanks = (a, b) => a.thrillGap - b.thrillGap || a.waitMin - b.waitMin;
+
+/** How many pairs of the stops that have a `rank` come with the worse one first. */
+function pairsOutOfRank(order) {
+  const ranks = order.map(({ rank }) => rank).filter(Boolean);
+  let pairs = 0;
+  ranks.forEach((rank, index) => {
+    for (let before = 0; before < index; before += 1)
+      pairs += compareRanks(ranks[before], rank) > 0;
+  });
+  return pairs;
+}
+
 /**
- * `{order, missed, lateMeals, gaps, effort}`. Effort is the finishing time, with each minute of
- * walking counted twice more, so that a shorter walk is worth a little standing about.
+ * `{order, missed, lateMeals, gaps, outOfRank, effort}`. Effort is the finishing time, with each
+ * minute of walking counted twice more, so that a shorter walk is worth a little standing about.
  */
 export function weigh(visit, order, origin) {
-  const weighed = { order, missed: 0, lateMeals: 0, gaps: 0, effort: 0 };
+  const weighed = {
+    order,
+    missed: 0,
+    lateMeals: 0,
+    gaps: 0,
+    outOfRank: pairsOutOfRank(order),
+    effort: 0,
+  };
   let finish = origin.minute;
   timeOrder(visit, order, origin).forEach((leg, index) => {
     const { mealAt } = order[index];
@@ -27,7 +48,11 @@ export function weigh(visit, order, origin) {
 }
 
 const compare = (a, b) =>
-  a.missed - b.missed || a.lateMeals - b.lateMeals || a.gaps - b.gaps || a.effort - b.effort;
+  a.missed - b.missed ||
+  a.lateMeals - b.lateMeals ||
+  a.gaps - b.gaps ||
+  a.outOfRank - b.outOfRank ||
+  a.effort - b.effort;
 
 /** The best of `orders`, weighed. The first wins a tie. */
 export const bestOf = (visit, orders, origin) =>

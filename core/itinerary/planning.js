@@ -1,6 +1,6 @@
 import { MAX_PLANNED_STOPS } from './limits.js';
 import { mealChoices, nearestMeals } from './meal.js';
-import { bestOf, tidy, weigh, withStopAnywhere } from './ordering.js';
+import { bestOf, compareRanks, tidy, weigh, withStopAnywhere } from './ordering.js';
 import { atTheGate, timedStops, timeOrder } from './timing.js';
 
 const ADULT_HEIGHT_CM = 180;
@@ -40,11 +40,11 @@ function candidatesAmong(visit, places) {
     }));
 }
 
-const byRank = (a, b) =>
-  a.thrillGap - b.thrillGap ||
-  a.waitMin - b.waitMin ||
-  a.hint - b.hint ||
-  a.nearestMin - b.nearestMin;
+const byRank = (a, b) => compareRanks(a, b) || a.hint - b.hint || a.nearestMin - b.nearestMin;
+
+/** A show takes its place in the order from its times, and a ride from its rank. */
+const stopFor = ({ place, thrillGap, waitMin }) =>
+  place.type === 'show' ? { place } : { place, rank: { thrillGap, waitMin } };
 
 /**
  * The plan with its best-ranked candidate that fits. One that would leave the party standing about,
@@ -54,7 +54,7 @@ const byRank = (a, b) =>
 function extend(visit, plan, candidates) {
   let withGap;
   for (const candidate of [...candidates].sort(byRank)) {
-    const orders = withStopAnywhere(plan.order, { place: candidate.place });
+    const orders = withStopAnywhere(plan.order, stopFor(candidate));
     const next = bestOf(visit, orders, atTheGate(visit));
     if (next.missed > 0 || next.lateMeals > plan.lateMeals) candidates.delete(candidate);
     else if (next.gaps <= plan.gaps) return { plan: next, candidate };
@@ -84,8 +84,8 @@ function chooseStops(visit, places, meal) {
 }
 
 /**
- * The stops of a new itinerary. Rank decides which places are in it: by thrill match, then lowest
- * wait. Their order is the one that keeps the walking and standing about short.
+ * The stops of a new itinerary. Rank decides which places are in it, and the order of its rides as
+ * far as their hours allow. Rides of equal rank come in the order that keeps the walking short.
  */
 export function planStops(visit) {
   const suitable = visit.places.filter((place) => suitsParty(visit, place));

@@ -1,4 +1,4 @@
-// An order is a list of `{place, mealAt?}`. Timing it gives one leg for each.
+// An order is a list of `{place, mealAt?, rank?}`. Timing it gives one leg for each.
 import { timeOf } from '../dates.js';
 
 const MEAL_EARLY_MIN = 15;

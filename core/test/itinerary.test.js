@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { parkFolder } from '../../park/test/support/parks.js';
+import { needsRealData, parkFolder, realData } from '../../park/test/support/parks.js';
 import { DEMO_PARK_DIR } from '../../server/lib/paths.js';
 import { minutesOf, timeOf } from '../dates.js';
 import { retimeStops } from '../itinerary/editing.js';
@@ -31,6 +31,18 @@ test('places are chosen by thrill match, then by lowest wait', () => {
   assert.deepEqual(
     others.map(({ thrill, typicalWaitMin }) => `${thrill}: ${typicalWaitMin}`).sort(),
     ['2: 15', '2: 20', '2: 20', '2: 20'],
+  );
+});
+
+test('rides come in the order of their rank', () => {
+  const ranks = idsOf(plan({ thrill: 3 }))
+    .map(demo.place)
+    .filter(({ type }) => type === 'ride')
+    .map(({ thrill, typicalWaitMin }) => [3 - thrill, typicalWaitMin]);
+  assert.equal(ranks.length, 11);
+  assert.deepEqual(
+    ranks,
+    ranks.toSorted((a, b) => a[0] - b[0] || a[1] - b[1]),
   );
 });
 
@@ -91,6 +103,28 @@ test('the meal is in the style asked for: lunch, a late lunch, or dinner', () =>
   assert.equal(demo.place(mealOf(plan({ dining: 'quick' })).placeId).category, 'quick');
   assert.match(mealOf(plan({ arrival: '13:15' })).plannedAt, /^13:/);
   assert.match(mealOf(plan({ arrival: '15:00' })).plannedAt, /^(17:[45]|18:[0-3])/);
+});
+
+test('where dining has no categories, its names pick out a proper meal', async () => {
+  const names = ['Chocolate Ice Cream Kitchen', 'Corner Café', "Sam's", 'Pizza Bay', 'Dock Diner'];
+  async function mealAmong(count, dining) {
+    const rows = names.slice(0, count).map((name) => `${name},dining,52,1`);
+    const files = { 'places.csv': ['name,type,lat,lng', ...rows].join('\n') };
+    return mealOf(plan({ dining }, await parkToVisit(parkFolder({}, files)))).name;
+  }
+  assert.equal(await mealAmong(5, 'quick'), 'Pizza Bay');
+  assert.equal(await mealAmong(5, 'sitDown'), 'Dock Diner');
+  assert.equal(await mealAmong(3, 'sitDown'), "Sam's");
+  assert.equal(await mealAmong(2, 'quick'), 'Corner Café');
+});
+
+test('lunch at Kings Island is not ice cream', needsRealData, async () => {
+  const park = await parkToVisit(realData('parks/kings-island'));
+  for (const thrill of [1, 2, 3]) {
+    const lunch = (dining) => mealOf(plan({ thrill, dining }, park)).name;
+    assert.match(lunch('quick'), /Chicken|Grill|Pizzeria|Smokehouse/);
+    assert.match(lunch('sitDown'), /Brewhouse|Diner/);
+  }
 });
 
 test('lunch stays at lunchtime when the morning is emptied', () => {
