@@ -20,8 +20,14 @@ export const newItinerarySchema = z.object({
 });
 
 export const itineraryChangeSchema = z.object({
-  date: dateSchema,
+  prefs: newItinerarySchema.shape.prefs.optional(),
   stops: z.array(z.object({ placeId: idSchema, done: z.boolean().default(false) })).max(MAX_STOPS),
   add: idSchema.optional(),
-  revision: z.int().optional(),
+  // Not `revision`, which a caller who sends a record back as it came would send without meaning to.
+  expectedRevision: z.int().optional(),
 });
+
+/** A change whose body says which itinerary it is for. */
+export const addressedChangeSchema = itineraryChangeSchema
+  .extend({ id: idSchema.optional(), date: dateSchema.optional() })
+  .refine(({ id, date }) => id || date, { path: ['date'], error: 'Send the date or the id.' });

@@ -19,6 +19,9 @@ export const groupSchema = z.object({
   ticketIds: partySchema,
 });
 
+/** What is left out stays as it is. */
+export const groupChangeSchema = groupSchema.partial();
+
 export const slotQuerySchema = z.object({ placeId: idSchema });
 
 export const newReservationSchema = z

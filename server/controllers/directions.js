@@ -1,12 +1,8 @@
-import { HttpError, notFound } from '../lib/errors.js';
-import { placeById } from '../services/content.js';
+import { HttpError } from '../lib/errors.js';
+import { knownPlace } from '../services/content.js';
 import { parkRouter } from '../services/routing.js';
 
-function pointOf(end) {
-  const point = end.placeId ? placeById(end.placeId) : end;
-  if (!point) throw notFound('place');
-  return point;
-}
+const pointOf = (end) => (end.placeId ? knownPlace(end.placeId) : end);
 
 export function showRoute({ query: { from, to, stepFree } }) {
   const ends = [pointOf(from), pointOf(to)];

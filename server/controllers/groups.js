@@ -8,6 +8,6 @@ export const show = async ({ userId, params }) => groupRecord(await ownGroup(use
 export const create = async ({ userId, body }) => groupRecord(await createGroup(userId, body));
 
 export const change = async ({ userId, params, body }) =>
-  groupRecord(await changeGroup(userId, params.id, body));
+  groupRecord(await changeGroup(userId, { ...body, ...params }));
 
 export const remove = ({ userId, params }) => deleteGroup(userId, params.id);

@@ -1,20 +1,15 @@
 import { addDays } from '../../core/dates.js';
 import { now } from '../lib/clock.js';
-import { notFound } from '../lib/errors.js';
 import { perPark } from '../lib/perPark.js';
 import { today } from '../lib/runtime.js';
 import { Snapshot, snapshotByKey } from '../lib/snapshot.js';
-import { currentNews, placeById, showTimesOn } from '../services/content.js';
+import { currentNews, knownPlace, showTimesOn } from '../services/content.js';
 
 const SCHEDULE_DAYS = 30;
 
 export const listPlaces = perPark(({ places }) => new Snapshot(places));
 
-export function showPlace({ params }) {
-  const place = placeById(params.id);
-  if (!place) throw notFound('place');
-  return place;
-}
+export const showPlace = ({ params }) => knownPlace(params.id);
 
 const news = perPark(() => snapshotByKey(currentNews));
 

@@ -4,10 +4,10 @@ import { today } from '../lib/runtime.js';
 import { Snapshot } from '../lib/snapshot.js';
 import { reservationRecord } from '../models/Reservation.js';
 import { bookSlot } from '../services/booking.js';
-import { placeById } from '../services/content.js';
+import { knownPlace, placeById } from '../services/content.js';
 import { cancelReservation, reservationsOf } from '../services/reservations.js';
 import { scanAtRide } from '../services/rideScans.js';
-import { addSlot, knownPlace, slotRecords, slotsOn } from '../services/slots.js';
+import { addSlot, slotRecords, slotsOn } from '../services/slots.js';
 
 /** With the ride's name, which the guide no longer lists once the ride is retired. */
 const recordOf = (reservation) => ({

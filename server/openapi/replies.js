@@ -47,6 +47,8 @@ export const REPLIES = {
   'GET /itineraries': list(guests.itinerary),
   'POST /itineraries': guests.itinerary,
   'PUT /itineraries': guests.itinerary,
+  'GET /itineraries/:id': guests.itinerary,
+  'PUT /itineraries/:id': guests.itinerary,
 
   'GET /products': list(sales.product),
   'GET /availability': list(sales.scarceDate),
@@ -78,6 +80,7 @@ export const REPLIES = {
   'GET /groups': list(queue.group),
   'POST /groups': queue.group,
   'GET /groups/:id': queue.group,
+  'PUT /groups': queue.group,
   'PUT /groups/:id': queue.group,
   'DELETE /groups/:id': NOTHING,
   'GET /slots': list(queue.slot),

@@ -1,4 +1,5 @@
-import { groupSchema } from '../../core/schemas/queue.js';
+import { idSchema } from '../../core/schemas/common.js';
+import { groupChangeSchema, groupSchema } from '../../core/schemas/queue.js';
 import * as groups from '../controllers/groups.js';
 
 export default [
@@ -21,7 +22,14 @@ export default [
     call: 'PUT /groups/:id',
     summary: 'Rename a group, or change its members while it has no active reservation',
     access: 'guest',
-    body: groupSchema,
+    body: groupChangeSchema,
+    handle: groups.change,
+  },
+  {
+    call: 'PUT /groups',
+    summary: 'Change the group that the body names by its id',
+    access: 'guest',
+    body: groupChangeSchema.extend({ id: idSchema }),
     handle: groups.change,
   },
   {

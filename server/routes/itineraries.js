@@ -1,8 +1,17 @@
 import * as z from 'zod';
 
 import { dateSchema } from '../../core/schemas/common.js';
-import { itineraryChangeSchema, newItinerarySchema } from '../../core/schemas/itinerary.js';
-import { changeItinerary, itinerariesOf, planItinerary } from '../services/itineraries.js';
+import {
+  addressedChangeSchema,
+  itineraryChangeSchema,
+  newItinerarySchema,
+} from '../../core/schemas/itinerary.js';
+import {
+  changeItinerary,
+  itinerariesOf,
+  ownItinerary,
+  planItinerary,
+} from '../services/itineraries.js';
 
 export default [
   {
@@ -21,10 +30,23 @@ export default [
     handle: ({ userId, query }) => itinerariesOf(userId, query.date),
   },
   {
-    call: 'PUT /itineraries',
-    summary: "Reorder, remove, add or tick off a date's stops, and work out the times again",
+    call: 'GET /itineraries/:id',
+    summary: 'One itinerary',
+    access: 'guest',
+    handle: ({ userId, params }) => ownItinerary(userId, params),
+  },
+  {
+    call: 'PUT /itineraries/:id',
+    summary: 'Reorder, remove, add or tick off stops, and work out the times again',
     access: 'guest',
     body: itineraryChangeSchema,
+    handle: ({ userId, params, body }) => changeItinerary(userId, { ...body, ...params }),
+  },
+  {
+    call: 'PUT /itineraries',
+    summary: 'Change the itinerary that the body names by its date or id',
+    access: 'guest',
+    body: addressedChangeSchema,
     handle: ({ userId, body }) => changeItinerary(userId, body),
   },
 ];

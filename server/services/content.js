@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { newsAt } from '../../park/news.js';
 import { showTimesOf } from '../../park/shows.js';
 import { now } from '../lib/clock.js';
+import { notFound } from '../lib/errors.js';
 import { perPark } from '../lib/perPark.js';
 import { runtime } from '../lib/runtime.js';
 import { KnownPlace } from '../models/KnownPlace.js';
@@ -11,6 +12,12 @@ const placesById = perPark(({ places }) => new Map(places.map((place) => [place.
 
 /** A current place, one marked `retired` that has left the park folder, or undefined. */
 export const placeById = (id) => placesById().get(id);
+
+export function knownPlace(id) {
+  const place = placeById(id);
+  if (!place) throw notFound('place');
+  return place;
+}
 
 export const currentNews = () => newsAt(runtime.park.settings.news, runtime.calendar, now());
 

@@ -51,15 +51,15 @@ export const createGroup = (ownerId, fields) =>
     return group;
   });
 
-export const changeGroup = (ownerId, _id, fields) =>
+export const changeGroup = (ownerId, { id: _id, ...fields }) =>
   inTurn(ownerId, async (session) => {
     const before = await ownGroup(ownerId, _id, session);
-    if (!sameMembers(before.ticketIds, fields.ticketIds)) {
+    const group = { ...before, ...fields };
+    if (!sameMembers(before.ticketIds, group.ticketIds)) {
       await checkNotBooked(before, 'its members cannot change', session);
     }
-    const group = { ...before, ...fields };
     await checkMembers(group, session);
-    await Group.collection.updateOne({ _id }, { $set: fields }, { session });
+    await Group.collection.replaceOne({ _id }, group, { session });
     return group;
   });
 

@@ -8,7 +8,7 @@ import { HttpError, notFound } from '../lib/errors.js';
 import { perPark } from '../lib/perPark.js';
 import { runtime, today } from '../lib/runtime.js';
 import { Itinerary } from '../models/Itinerary.js';
-import { placeById, showTimesOn } from './content.js';
+import { knownPlace, placeById, showTimesOn } from './content.js';
 import { parkRouter } from './routing.js';
 import { currentWaits } from './waits.js';
 
@@ -54,6 +54,13 @@ export async function itinerariesOf(userId, date) {
   return (await found.lean()).map(recordOf);
 }
 
+/** The guest's itinerary with this `id`, or else for this `date`. */
+export async function ownItinerary(userId, { id, date }) {
+  const saved = await Itinerary.findOne({ userId, ...(id ? { _id: id } : { date }) }).lean();
+  if (!saved) throw notFound('itinerary');
+  return recordOf(saved);
+}
+
 export async function planItinerary(userId, { date, prefs }) {
   const visit = visitOn(date, prefs);
   if (visit.starts >= visit.closes) {
@@ -77,12 +84,6 @@ export async function planItinerary(userId, { date, prefs }) {
   return recordOf(saved);
 }
 
-function knownPlace(id) {
-  const place = placeById(id);
-  if (!place) throw notFound('place');
-  return place;
-}
-
 function checkPlaces(ids) {
   if (new Set(ids).size < ids.length) {
     throw refusal('alreadyPlanned', 'That place is already in this itinerary.');
@@ -95,22 +96,22 @@ function checkPlaces(ids) {
 const changedMeanwhile = () =>
   refusal('itineraryChanged', 'This itinerary was changed elsewhere. Check it and try again.');
 
-export async function changeItinerary(userId, { date, stops, add, revision }) {
-  const saved = await Itinerary.findOne({ userId, date }).lean();
-  if (!saved) throw notFound('itinerary');
-  if (revision !== undefined && revision !== saved.revision) throw changedMeanwhile();
+export async function changeItinerary(userId, change) {
+  const saved = await ownItinerary(userId, change);
+  const { stops, add, prefs = saved.prefs, expectedRevision = saved.revision } = change;
+  if (expectedRevision !== saved.revision) throw changedMeanwhile();
   checkPlaces([...stops.map(({ placeId }) => placeId), ...(add ? [add] : [])]);
 
   const wanted = stops.map(({ placeId, done }) => ({ place: knownPlace(placeId), done }));
   const timed = retimeStops(
-    visitOn(date, saved.prefs),
+    visitOn(saved.date, prefs),
     saved.stops,
     wanted,
     add && knownPlace(add),
   );
   const changed = await Itinerary.findOneAndUpdate(
-    { _id: saved._id, revision: saved.revision },
-    { $set: { stops: timed }, $inc: { revision: 1 } },
+    { _id: saved.id, revision: saved.revision },
+    { $set: { prefs, stops: timed }, $inc: { revision: 1 } },
     { returnDocument: 'after', lean: true },
   );
   if (!changed) throw changedMeanwhile();

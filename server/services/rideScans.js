@@ -5,7 +5,7 @@ import { digestOf } from '../lib/digest.js';
 import { inTransaction } from '../lib/transaction.js';
 import { Reservation } from '../models/Reservation.js';
 import { RideScan } from '../models/RideScan.js';
-import { knownPlace } from './slots.js';
+import { knownPlace } from './content.js';
 import { ticketByCode } from './tickets.js';
 
 const REMEMBERED_MS = 2 * DAY_MS;

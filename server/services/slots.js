@@ -2,20 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { MINUTE_MS } from '../../core/dates.js';
 import { digestOf } from '../lib/digest.js';
-import { HttpError, notFound } from '../lib/errors.js';
+import { HttpError } from '../lib/errors.js';
 import { runtime } from '../lib/runtime.js';
 import { Reservation, SEATED } from '../models/Reservation.js';
 import { Slot, slotRecord } from '../models/Slot.js';
-import { placeById } from './content.js';
+import { knownPlace, placeById } from './content.js';
 
 const DEFAULT_RULE = { minutes: 15, capacity: 30 };
 const FOLDER_SLOT_ID = /^(\d{4}-\d\d-\d\d)~\d+~\d+~(.+)$/;
-
-export function knownPlace(placeId) {
-  const place = placeById(placeId);
-  if (!place) throw notFound('place');
-  return place;
-}
 
 export function checkHasQueue(placeId) {
   const { vqEnabled, name } = knownPlace(placeId);

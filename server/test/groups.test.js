@@ -34,6 +34,18 @@ test('a group is made, listed, changed and deleted', async () => {
   assert.deepEqual(await bodyOf(guest.get('/groups')), []);
 });
 
+test('a group can be sent back as it came, with or without its id in the path, or in part', async () => {
+  const guest = await guestWith(server, 2);
+  const group = { ...(await makeGroup(guest)), name: 'Renamed' };
+  const path = `/groups/${group.id}`;
+  await guest.put(path, { ...group, id: 'other', ownerId: 'other' }).expect(200, group);
+  const smaller = { ...group, ticketIds: guest.ids.slice(1) };
+  await guest.put('/groups', smaller).expect(200, smaller);
+  await bodyOf(guest.put(path, { name: 'Just me' }));
+  await guest.get('/groups').expect(200, [{ ...smaller, name: 'Just me' }]);
+  await refused(guest.put('/groups', groupOf(guest.tickets)), 400, 'invalid');
+});
+
 test('a group has a name, and one to eight different tickets', async () => {
   const guest = await guestWith(server, 9);
   const eight = groupOf(guest.tickets.slice(1));

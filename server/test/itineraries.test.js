@@ -3,8 +3,9 @@ import { after, test } from 'node:test';
 
 import { parkFolder } from '../../park/test/support/parks.js';
 import { forgetItinerariesOf } from '../services/itineraries.js';
-import { spawnServer, startTestServer, TEST_NOW, TEST_TODAY } from './support/servers.js';
 import { callerAt } from './support/client.js';
+import { bodyOf, refused } from './support/sales.js';
+import { spawnServer, startTestServer, TEST_NOW, TEST_TODAY } from './support/servers.js';
 
 const server = await startTestServer();
 after(server.stop);
@@ -18,10 +19,6 @@ const idsOf = ({ stops }) => stops.map(({ placeId }) => placeId);
 async function planned(date = LATER, changes = {}) {
   const guest = await server.newGuest();
   return { guest, plan: (await ask(guest, date, changes).expect(201)).body };
-}
-
-async function refused(request, status, code) {
-  assert.equal((await request.expect(status)).body.code, code);
 }
 
 test('a guest has one itinerary for each date, and nobody else sees it', async () => {
@@ -87,9 +84,33 @@ test('the server works out the times of a change, whatever times it is sent', as
   await guest.get('/itineraries').expect(200, [body]);
 });
 
+test('an itinerary can be sent back as it came, again and again, by id or by date', async () => {
+  const { guest, plan } = await planned();
+  const path = `/itineraries/${plan.id}`;
+  const changes = [
+    ['/itineraries', plan],
+    [path, plan],
+    [path, {}],
+    ['/itineraries', { id: plan.id }],
+    ['/itineraries', { date: LATER }],
+  ];
+  for (const [index, [to, naming]] of changes.entries()) {
+    const stops = plan.stops.slice(index + 1);
+    assert.deepEqual(idsOf(await bodyOf(guest.put(to, { ...naming, stops }))), idsOf({ stops }));
+  }
+  await refused(guest.put('/itineraries', { stops: [] }), 400, 'invalid');
+
+  const prefs = { ...PREFS, arrival: '11:00' };
+  const later = await bodyOf(guest.put(path, { ...plan, prefs }));
+  assert.deepEqual(later.prefs, prefs);
+  assert.ok(later.stops[0].plannedAt > '11:00');
+  await guest.get(path).expect(200, later);
+});
+
 test('a repeated place, an unknown one, too many, or an outdated copy changes nothing', async () => {
   const { guest, plan } = await planned();
-  const put = (changes) => guest.put('/itineraries', { ...plan, ...changes });
+  const put = (changes) =>
+    guest.put('/itineraries', { ...plan, expectedRevision: plan.revision, ...changes });
   const many = (await guest.get('/places')).body.map(({ id }) => ({ placeId: id }));
   await refused(put({ add: plan.stops[0].placeId }), 409, 'alreadyPlanned');
   await refused(put({ add: 'nowhere' }), 404, 'notFound');

@@ -28,7 +28,7 @@ export async function changeItinerary(plan, { stops = plan.stops, add }) {
   const { date, revision } = plan;
   const wanted = stops.map(({ placeId, done }) => ({ placeId, done }));
   try {
-    return await keep(await putItinerary({ date, revision, stops: wanted, add }));
+    return await keep(await putItinerary({ date, expectedRevision: revision, stops: wanted, add }));
   } catch (error) {
     if (error.code === 'itineraryChanged') await itinerariesResource.reload();
     throw error;

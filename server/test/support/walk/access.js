@@ -21,8 +21,9 @@ export const SIGNED_IN = [
 export const OWNER = [
   ...['POST /orders', 'GET /orders/:id', 'POST /orders/:id/payment', 'POST /demo/receipts'],
   ...['GET /tickets/:id', 'PATCH /tickets/:id'],
-  ...['POST /groups', 'GET /groups/:id', 'PUT /groups/:id', 'DELETE /groups/:id'],
-  ...['POST /reservations', 'DELETE /reservations/:id', 'PUT /itineraries', 'GET /selfie/image'],
+  ...['POST /groups', 'PUT /groups', 'GET /groups/:id', 'PUT /groups/:id', 'DELETE /groups/:id'],
+  ...['POST /reservations', 'DELETE /reservations/:id', 'GET /selfie/image'],
+  ...['PUT /itineraries', 'GET /itineraries/:id', 'PUT /itineraries/:id'],
   ...['GET /media/:id/preview', 'GET /media/:id/thumbnail', 'GET /media/:id/full'],
 ];
 

@@ -70,8 +70,11 @@ const GUESTS = {
   'GET /groups/:id': (w) => naming(w.group),
   'POST /reservations': (w) => ({ body: { slotId: w.slot.id, ticketIds: [w.owner.ids[2]] } }),
   'DELETE /reservations/:id': (w) => naming(w.reservation),
+  'PUT /groups': (w) => ({ body: w.group }),
   'PUT /groups/:id': (w) => naming(w.group, groupOf(w.owner.tickets.slice(0, 1), 'Smaller')),
   'DELETE /groups/:id': (w) => naming(w.group),
+  'GET /itineraries/:id': (w) => naming(w.itinerary),
+  'PUT /itineraries/:id': (w) => naming(w.itinerary, w.itinerary),
   'PUT /itineraries': ({ itinerary: { date, stops } }) => ({
     body: { date, stops: stops.map(({ placeId }, at) => ({ placeId, done: at === 0 })) },
   }),
