@@ -2,7 +2,7 @@ import { addDays, MINUTE_MS, minutesOf } from './dates.js';
 
 const DAY_MINUTES = 24 * 60;
 
-export const runsPastMidnight = (day) => !day.closed && day.closesAt <= day.opensAt;
+const runsPastMidnight = (day) => !day.closed && day.closesAt <= day.opensAt;
 
 /** Minutes from the operating day's first midnight: 00:30 on a day that runs to 01:00 is 1,470. */
 export function minuteOfDay(day, time) {

@@ -83,6 +83,9 @@ export const SENSORY_LABELS = {
 
 export const THRILL_LABELS = { 1: 'Gentle', 2: 'Moderate', 3: 'Intense' };
 
+/** Rides and shows are what guests queue for, and what a day is planned around. */
+export const isAttraction = ({ type }) => type === 'ride' || type === 'show';
+
 /** "Roller coaster", or plain "Ride" for a place with no category. */
 export const kindLabel = ({ type, category: id }) => (CATEGORIES[id] ?? PLACE_TYPES[type]).label;
 

@@ -1,6 +1,5 @@
+import { isAttraction } from './placeCategories.js';
 import { describeWait, STATUS_LABELS } from './waits.js';
-
-const hasQueue = ({ type }) => type === 'ride' || type === 'show';
 
 /**
  * `describeWait` for any place. One that the feed does not cover goes by its opening hours, though
@@ -10,6 +9,6 @@ export function describePlaceWait(place, wait, { now, parkTime, parkOpen }) {
   const goesByHours = !wait && place.hours && parkTime;
   const open = parkOpen && (!goesByHours || parkTime.isOpen(now, place));
   const described = describeWait(wait, { now, parkOpen: open });
-  if (wait || !open || hasQueue(place)) return described;
+  if (wait || !open || isAttraction(place)) return described;
   return { ...described, status: 'open', label: STATUS_LABELS.open };
 }

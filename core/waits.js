@@ -1,7 +1,7 @@
 import { MINUTE_MS } from './dates.js';
 
 export const WAIT_STATUSES = ['open', 'closed', 'delayed', 'vqOnly'];
-export const STALE_AFTER_MS = 15 * MINUTE_MS;
+const STALE_AFTER_MS = 15 * MINUTE_MS;
 
 export const STATUS_LABELS = {
   open: 'Open',
@@ -13,7 +13,7 @@ export const STATUS_LABELS = {
 
 const ageOf = ({ updatedAt }, nowMs) => Math.max(0, nowMs - new Date(updatedAt));
 
-export const isStale = (wait, nowMs) => ageOf(wait, nowMs) > STALE_AFTER_MS;
+const isStale = (wait, nowMs) => ageOf(wait, nowMs) > STALE_AFTER_MS;
 
 /** While the park is shut everything is closed, whatever the feed says. */
 export const waitWhile = (parkOpen, wait) =>
@@ -28,7 +28,7 @@ export function waitLabel(wait) {
   return minutes === null ? STATUS_LABELS[wait?.status ?? 'unknown'] : `${minutes} min`;
 }
 
-export function updatedLabel(wait, nowMs) {
+function updatedLabel(wait, nowMs) {
   const minutes = Math.floor(ageOf(wait, nowMs) / MINUTE_MS);
   const hours = Math.floor(minutes / 60);
   if (minutes < 1) return 'updated just now';

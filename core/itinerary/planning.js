@@ -1,11 +1,10 @@
+import { isAttraction } from '../placeCategories.js';
 import { MAX_PLANNED_STOPS } from './limits.js';
 import { mealChoices, nearestMeals } from './meal.js';
 import { bestOf, compareRanks, tidy, weigh, withStopAnywhere } from './ordering.js';
 import { atTheGate, timedStops, timeOrder } from './timing.js';
 
 const ADULT_HEIGHT_CM = 180;
-
-const isAttraction = ({ type }) => type === 'ride' || type === 'show';
 
 function suitsParty(visit, place) {
   const forChildrenOnly = place.heightMaxCm > 0 && place.heightMaxCm < ADULT_HEIGHT_CM;

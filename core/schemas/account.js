@@ -13,17 +13,17 @@ export const emailSchema = z
   .regex(/^[^\u0000-\u001f\u007f]*$/, 'Use one line of plain text.')
   .regex(/^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/, 'Enter an address like name@example.com.');
 
-export const currentPasswordSchema = z
+const currentPasswordSchema = z
   .string('Enter your password.')
   .min(1, 'Enter your password.')
   .refine(fitsBcrypt, 'That password is too long.');
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string('Choose a password.')
   .min(8, 'Use at least 8 characters.')
   .refine(fitsBcrypt, 'That password is too long.');
 
-export const displayNameSchema = lineOfText(60).min(1, 'Enter your name.');
+const displayNameSchema = lineOfText(60).min(1, 'Enter your name.');
 
 export const signInSchema = z.object({ email: emailSchema, password: currentPasswordSchema });
 

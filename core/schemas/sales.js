@@ -4,7 +4,7 @@ import { dateSchema, idSchema, lineOfText } from './common.js';
 
 const MAX_LINES = 50;
 
-export const holderNameSchema = lineOfText(60);
+const holderNameSchema = lineOfText(60);
 
 const lineSchema = z
   .object({

@@ -1,4 +1,5 @@
 import { foldedKey, foldedWords } from '../../core/foldText.js';
+import { isAttraction } from '../../core/placeCategories.js';
 
 // Feeds write "&" for "and", and add or drop "The".
 const looseKey = (name) =>
@@ -33,7 +34,7 @@ export function createPlaceMatcher(places) {
     if (byId.has(id)) return [byId.get(id)];
     const namesakes = byName(name) ?? byLooseName(name) ?? [];
     const ofType = preferring(namesakes, (place) =>
-      type ? place.type === type : ['ride', 'show'].includes(place.type),
+      type ? place.type === type : isAttraction(place),
     );
     return area ? preferring(ofType, (place) => foldedKey(place.area) === foldedKey(area)) : ofType;
   };

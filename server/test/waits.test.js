@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 
-import { MINUTE_MS } from '../../core/dates.js';
 import { parkFolder } from '../../park/test/support/parks.js';
 import { WaitTime } from '../models/WaitTime.js';
+import { minutesOn } from './support/queue.js';
 import { spawnServer, startTestServer, TEST_NOW } from './support/servers.js';
+import { until } from './support/until.js';
 
 const PLACES = `id,name,type,area,lat,lng
 comet,The Comet,ride,Hills,52,1
@@ -19,12 +19,11 @@ const server = await startTestServer({ PARK_DIR: parkFolder({}, { 'places.csv': 
 after(server.stop);
 beforeEach(() => Promise.all([WaitTime.deleteMany(), server.setClock(TEST_NOW)]));
 
-const at = (minutes) => new Date(Date.parse(TEST_NOW) + minutes * MINUTE_MS).toISOString();
 const open = (placeId, minutes, when = 0) => ({
   placeId,
   minutes,
   status: 'open',
-  updatedAt: at(when),
+  updatedAt: minutesOn(when),
 });
 const post = async (feed, to = server) =>
   (await to.operator.post('/operator/wait-times', feed).expect(200)).body;
@@ -80,7 +79,7 @@ test('a ThemeParks.wiki reply is matched by id or by name, however it is written
     status,
     queue,
     entityType: 'ATTRACTION',
-    lastUpdated: at(0),
+    lastUpdated: minutesOn(0),
     ...more,
   });
   await post({
@@ -115,7 +114,7 @@ test("in a Queue-Times reply the land tells namesakes apart, and a closed ride's
     name,
     is_open: isOpen,
     wait_time: 0,
-    last_updated: at(0),
+    last_updated: minutesOn(0),
   });
   await post({
     lands: [{ name: 'LAKE', rides: [ride('Railway', true)] }],
@@ -131,25 +130,20 @@ test('while the park is shut every ride is closed, whatever the feed says', asyn
 });
 
 test('a row taken while the clock was wrong does not block the feed', async () => {
-  await server.setClock(at(120));
+  await server.setClock(minutesOn(120));
   await post([open('comet', 90, 120)]);
   await server.setClock(TEST_NOW);
   await post([open('comet', 10)]);
   assert.deepEqual(await shown(), { comet: 'open 10' });
 });
 
-test(
-  'feeds that race on two processes leave both showing the newest row',
-  { timeout: 60_000 },
-  async (t) => {
-    const second = await spawnServer(server.env);
-    t.after(second.stop);
-    const ages = [7, 3, 9, 1, 8, 2, 6, 4];
-    await Promise.all(
-      ages.map((age, turn) => post([open('comet', age, -age)], turn % 2 ? server : second)),
-    );
-    while ((await listed(second))[0]?.minutes !== 1)
-      await sleep(50, undefined, { signal: t.signal });
-    assert.deepEqual(await listed(), [open('comet', 1, -1)]);
-  },
-);
+test('feeds that race on two processes leave both showing the newest row', async (t) => {
+  const second = await spawnServer(server.env);
+  t.after(second.stop);
+  const ages = [7, 3, 9, 1, 8, 2, 6, 4];
+  await Promise.all(
+    ages.map((age, turn) => post([open('comet', age, -age)], turn % 2 ? server : second)),
+  );
+  await until(async () => (await listed(second))[0]?.minutes === 1);
+  assert.deepEqual(await listed(), [open('comet', 1, -1)]);
+});
