@@ -62,7 +62,11 @@ export async function buildWebIfStale() {
 
   console.error('Building the web app. The first time takes a minute or two.');
   const draft = path.join(APP_DIR, 'dist/web');
-  await runExpo(['export', '-p', 'web', '--output-dir', draft], { WEB_BUILD: '1' });
+  await runExpo(
+    ['export', '-p', 'web', '--output-dir', draft],
+    { WEB_BUILD: '1' },
+    { quiet: true },
+  );
   await addServiceWorker(draft);
   const texts = filesIn(draft).filter((file) => /\.(js|css|html)$/.test(file));
   await Promise.all(texts.map(precompress));

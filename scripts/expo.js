@@ -12,16 +12,18 @@ export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 export const expoCli = () =>
   createRequire(path.join(APP_DIR, 'package.json')).resolve('expo/bin/cli');
 
-/** Runs Expo's command line in the app's folder. Its progress goes to standard error. */
-export async function runExpo(args, env = {}) {
+/** Runs Expo's command line in the app's folder. With `quiet`, only a failure shows its output. */
+export async function runExpo(args, env = {}, { quiet = false } = {}) {
   const child = spawn(process.execPath, [expoCli(), ...args], {
     cwd: APP_DIR,
-    stdio: ['inherit', 2, 2],
+    stdio: quiet ? 'pipe' : ['inherit', 2, 2],
     env: { ...process.env, ...EXPO_ENV, ...env },
   });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (text) => (output += text));
   const killOnExit = () => child.kill();
   process.once('exit', killOnExit);
-  const [code] = await once(child, 'exit');
+  const [code] = await once(child, quiet ? 'close' : 'exit');
   process.off('exit', killOnExit);
-  if (code !== 0) throw new SetupError(`expo ${args[0]} failed.`);
+  if (code !== 0) throw new SetupError(`${output}expo ${args[0]} failed.`);
 }
