@@ -4,8 +4,8 @@ import { test } from 'node:test';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 
-import { needsRealData, realData } from '../park/test/support/parks.js';
-import { scanAtGate } from '../server/test/support/sales.js';
+import { needsRealData, parkFolder, realData } from '../park/test/support/parks.js';
+import { bodyOf, buy, scanAtGate } from '../server/test/support/sales.js';
 import { spawnServer } from '../server/test/support/servers.js';
 import { openPark } from './support/park.js';
 import { press, see, shot } from './support/phone.js';
@@ -73,6 +73,33 @@ test('acceptance 3: a cancelled payment fails the order and leaves no tickets', 
   const orders = await phone.open('/orders');
   await see(orders, /^Failed$/);
   await shot(orders, 'orders');
+});
+
+test('an order lists its refunds', async (t) => {
+  const phone = await newPhone(t);
+  const guest = await server.newGuest();
+  const { id, tickets } = await buy(guest, { qty: 2 });
+  const refund = (body) => bodyOf(server.operator.post(`/operator/orders/${id}/refund`, body));
+  await phone.signIn(guest);
+  await refund({ ticketIds: [tickets[0].id] });
+  const page = await phone.open(`/orders/${id}`);
+  await see(page, 'Partly refunded');
+  await see(page, /^£49.00$/);
+  await refund({});
+  await see(await phone.open(`/orders/${id}`), /^Refunded$/);
+});
+
+test('a date that sells out under the guest says so, and stays chosen', async (t) => {
+  const park = await spawnServer({ PARK_DIR: parkFolder({ dailyCapacity: 2 }) });
+  t.after(park.stop);
+  const { guest, page } = await fillBasket(await newPhone(t, {}, park), park);
+  await buy(await park.newGuest(), { qty: 2 });
+  await press(page, /^Pay \W/);
+  await see(page, 'This date is sold out.');
+  await page.getByRole('radio', { name: /10 July 2027, Sold out/, checked: true }).waitFor();
+  await shot(page, 'shop-sold-out');
+  assert.ok(await page.getByRole('button', { name: /^Pay / }).isDisabled());
+  await assertHolds(guest, [], 0);
 });
 
 async function buyThenEnterOffline(t, park, total) {

@@ -74,3 +74,23 @@ test('search finds a place, and one tap finds the toilets nearest to the guest',
   assert.equal((await drawn(page, 'selected-pin'))[0].id, toilets.id);
   await shot(page, 'map-toilets');
 });
+
+test('a place leads to its pin and to directions, and its sheet drags shut', async (t) => {
+  const [place] = places;
+  const page = await (await newPhone(t)).open(`/places/${place.id}`);
+  async function visitDirections() {
+    await press(page, 'Directions');
+    await see(page, `To ${place.name}`);
+    await press(page, 'Back');
+  }
+  await visitDirections();
+  await press(page, 'Show on map');
+  await visitDirections();
+
+  await page.getByRole('heading', { name: place.name }).hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 840, { steps: 10 });
+  await page.mouse.up();
+  await press(page, 'Near me');
+  await see(page, 'Choose a starting place');
+});

@@ -69,6 +69,16 @@ test('a failed refresh keeps the list and offers Retry', async (t) => {
   await failure.waitFor({ state: 'detached' });
 });
 
+test('the list asks for new waits after a minute', async (t) => {
+  const phone = await newPhone(t);
+  await phone.context.clock.install();
+  const page = await phone.open('/waits');
+  await see(rowOf(page, busy), '60 min');
+  await page.route('**/api/wait-times', (route) => route.fulfill({ json: [waitFor(busy, 75)] }));
+  await page.clock.fastForward(MINUTE_MS);
+  await see(rowOf(page, busy), '75 min');
+});
+
 test('offline, the waits are readable and keep ageing', async (t) => {
   const phone = await newPhone(t, { serviceWorkers: 'allow' });
   await see(await phone.open('/waits'), '60 min');

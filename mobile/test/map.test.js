@@ -1,10 +1,12 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import { Platform, StyleSheet } from 'react-native';
 
 import { CATEGORIES, PLACE_TYPES } from '../../core/placeCategories';
 import PIN_PICTURES from '../assets/pins';
 import { mapStyle } from '../src/components/map/mapStyle';
 import { overlays, pinData } from '../src/components/map/overlays';
 import { launchApp } from './support/app';
+import { phone } from './support/phone';
 import { withServer } from './support/server';
 
 // The map library's own JavaScript runs in tests: only its native modules are stand-ins.
@@ -118,3 +120,35 @@ test('a tapped pin opens its sheet and moves the camera to it', async () => {
   await press('Close');
   expect(pinsIn('selected')).toEqual([]);
 });
+
+test("the map's search box is below the notch", async () => {
+  const { screen } = await openMap();
+  let view = screen.getByLabelText('Search the map');
+  while (StyleSheet.flatten(view.props.style)?.position !== 'absolute') view = view.parent;
+  expect(StyleSheet.flatten(view.props.style).top).toBeGreaterThan(phone.window.insets.top);
+});
+
+if (Platform.OS === 'android') {
+  test('the back button closes the search, then the sheet, and then goes to Home', async () => {
+    const [place] = await server.visitor.get('/places');
+    const { screen, fireEvent, press, pressBack } = await openMap(`/map?placeId=${place.id}`);
+    const sheet = () => screen.queryByRole('heading', { name: place.name });
+
+    await press('Details');
+    await screen.findByText('Good to know');
+    await pressBack();
+    expect(screen.queryByText('Good to know')).toBeNull();
+
+    fireEvent.changeText(screen.getByLabelText('Search the map'), 'zzzzqq');
+    await screen.findByText(/Nothing on the map matches/);
+    await pressBack();
+    expect(screen.queryByText(/Nothing on the map matches/)).toBeNull();
+    expect(sheet()).toBeTruthy();
+
+    await pressBack();
+    expect(sheet()).toBeNull();
+    expect(screen.getByRole('tab', { name: 'Map', selected: true })).toBeTruthy();
+    await pressBack();
+    expect(screen.getByRole('tab', { name: 'Home', selected: true })).toBeTruthy();
+  });
+}

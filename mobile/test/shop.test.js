@@ -45,6 +45,47 @@ test('the pay sheet stays shut when the order cannot be saved', async () => {
   expect(await guest.get('/orders')).toEqual([]);
 });
 
+/** Pays, and loses the signal before the receipt reaches the server. */
+async function payThenLoseSignal() {
+  const shop = await openShop();
+  phone.faults.write = (key, value) => value.includes('receipt') && server.setOffline(true);
+  await shop.press('Pay £49.00');
+  await shop.press('Approve payment');
+  await shop.screen.findByText(/You are offline/);
+  phone.faults = {};
+  const [order] = await shop.guest.get('/orders');
+  return { ...shop, order };
+}
+
+test('signing out with a receipt that has not been sent names the order, and asks', async () => {
+  const { guest, order } = await payThenLoseSignal();
+  const { screen, press } = await launchApp({ path: '/me' });
+  await press('Sign out');
+  await screen.findByText(new RegExp(`you paid for order ${order.reference}`));
+  await press('Keep the proof');
+  server.setOffline(false);
+  await screen.findByText(/Your tickets are ready/);
+  expect(await guest.get('/tickets')).toHaveLength(1);
+});
+
+test('signing in to another account asks before it removes a receipt', async () => {
+  const { order } = await payThenLoseSignal();
+  const other = await server.newGuest();
+  phone.keychain.clear();
+  const { screen, press, fireEvent } = await launchApp({ path: '/sign-in' });
+  server.setOffline(false);
+  fireEvent.changeText(await screen.findByLabelText('Email'), other.email);
+  fireEvent.changeText(screen.getByLabelText('Password'), other.password);
+  await press('Sign in');
+  await screen.findByText(new RegExp(`you paid for order ${order.reference}`));
+  await press('Keep the proof');
+  expect([...phone.storage.values()].join()).toContain('receipt');
+  await press('Sign in');
+  await press('Switch account anyway');
+  await screen.findByText('Hello, Test');
+  expect([...phone.storage.values()].join()).not.toContain('receipt');
+});
+
 test('days say whether they are closed, off sale, sold out or nearly', () => {
   const noteFor = visitDayNotes({
     products: [{ validDates: ['over', 'gone', 'scarce', 'free'] }],

@@ -6,8 +6,12 @@ import { colors, size, space } from '../theme';
 import { Card } from './Card';
 import { Text } from './Text';
 
-/** A card over the dimmed screen, within reach of a thumb. Render it only while it is open. */
-export function Dialog({ title, onClose, children }) {
+/**
+ * A card over the dimmed screen, within reach of a thumb. Render it only while it is open. One that
+ * `hasField` sits at the top: on Android a dialog is a window of its own, which edge-to-edge does not
+ * resize, and React Native watches for the keyboard only in the app's window.
+ */
+export function Dialog({ title, onClose, hasField, children }) {
   const paddingTop = useSafeAreaInsets().top + space.lg;
   const paddingBottom = useBottomEdge();
   return (
@@ -22,7 +26,11 @@ export function Dialog({ title, onClose, children }) {
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
+          contentContainerStyle={[
+            styles.content,
+            !hasField && styles.low,
+            { paddingTop, paddingBottom },
+          ]}
         >
           <Card style={styles.card} onAccessibilityEscape={onClose}>
             <Text variant="title" heading>
@@ -38,6 +46,7 @@ export function Dialog({ title, onClose, children }) {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: space.md },
+  content: { flexGrow: 1, paddingHorizontal: space.md },
+  low: { justifyContent: 'flex-end' },
   card: { width: '100%', maxWidth: size.phone - space.gutter, alignSelf: 'center' },
 });

@@ -2,6 +2,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomSpace } from '../hooks/useBottomSpace';
+import { useFieldInView } from '../hooks/useFieldInView';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
 import { colors, space } from '../theme';
 import { Header } from './Header';
@@ -17,10 +18,16 @@ export function Screen({ children, pinned, footer, onRefresh, scroll = true, ...
   const { top } = useSafeAreaInsets();
   const bottom = useBottomSpace();
   const pull = usePullToRefresh(onRefresh);
+  const fieldInView = useFieldInView();
   const paddingBottom = space.xl + (footer ? 0 : bottom);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, header.onNavy && styles.navy]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard hides the tab bar and the home bar, so it may hide the footer's room for them.
+      keyboardVerticalOffset={footer ? space.sm - bottom : 0}
+      style={[styles.page, header.onNavy && styles.navy]}
+    >
       {header.onNavy && <LightStatusBar />}
       <View style={[styles.top, { paddingTop: top + space.lg }]}>
         <Header {...header} />
@@ -29,6 +36,7 @@ export function Screen({ children, pinned, footer, onRefresh, scroll = true, ...
       </View>
       {scroll ? (
         <ScrollView
+          {...fieldInView}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom }]}

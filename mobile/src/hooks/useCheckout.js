@@ -7,6 +7,7 @@ import { checkOut, isPaymentInDoubt } from '../stores/checkout';
 import { confirm } from '../stores/confirmation';
 import { availabilityResource, productsResource } from '../stores/shop';
 import { wordsFor } from '../utils/orderText';
+import { toastError } from '../utils/toast';
 import { useAction } from './useAction';
 import { useOffline } from './useOffline';
 import { useOpenSignIn, useSignedIn } from './useSignedIn';
@@ -55,6 +56,9 @@ export function useCheckout(park, kind) {
   const [setback, setSetback] = useState(null);
   const askToSignIn = () =>
     openSignIn(`Sign in to buy ${wordsFor({ kind }).goods}. Your basket is kept.`);
+  // The guest may have gone back while the order was on its way.
+  const tell = (text, orderId) =>
+    navigation.isFocused() ? setSetback({ text, orderId }) : toastError({ message: text });
 
   const [pay, busy] = useAction(
     async (basket) => {
@@ -64,11 +68,11 @@ export function useCheckout(park, kind) {
       const result = await checkOutAtAgreedPrice(basket.request, paySheet, basket);
       if (!result) return;
       const { order, outcome } = result;
-      if (UNPAID[outcome]) setSetback({ text: UNPAID[outcome], orderId: order.id });
+      if (UNPAID[outcome]) tell(UNPAID[outcome], order.id);
       else if (navigation.isFocused()) navigation.replace('Confirmation', { id: order.id });
       else navigation.navigate('Confirmation', { id: order.id });
     },
-    (error) => (error.status === 401 ? askToSignIn() : setSetback({ text: error.message })),
+    (error) => (error.status === 401 ? askToSignIn() : tell(error.message)),
   );
 
   const obstacle = (!paySheet && NO_SALES) || (offline && 'Buying needs a connection.');

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { getOrder, postOrder, postPayment } from '../api/shop';
 import { createResource } from './createResource';
 import { useSession } from './session';
-import { keepOrder } from './shop';
+import { keepOrder, ordersResource } from './shop';
 import { keepTickets, ticketsResource } from './tickets';
 
 const NOT_SAVED =
@@ -92,6 +92,25 @@ export async function settlePurchases() {
 /** Whether money has moved, or may have, for an order that is not settled. */
 export const isPaymentInDoubt = () =>
   savedPurchases().some(({ orderId, payment }) => orderId && (!payment || payment.receipt));
+
+/**
+ * The question for `confirm()` before a step, named `yes`, that would remove a receipt which the server
+ * has not acknowledged. Resolves to undefined when there is none.
+ */
+export async function receiptWarning(yes) {
+  await Promise.all([purchasesResource.restore(), ordersResource.restore()]);
+  const paid = savedPurchases().find(({ payment }) => payment?.receipt);
+  if (!paid) return undefined;
+  const order = ordersResource.store.getState().data?.find(({ id }) => id === paid.orderId);
+  const { email } = useSession.getState().user;
+  return {
+    title: 'A payment is not confirmed yet',
+    message: `This phone holds the proof that you paid for order ${order?.reference ?? paid.orderId}, and would lose it. Stay signed in as ${email}, with a signal, until the order reads Paid. Or note the order for guest services.`,
+    yes,
+    no: 'Keep the proof',
+    destructive: true,
+  };
+}
 
 /**
  * Places an order and shows the pay sheet once. Resolves to `{order, outcome}` as soon as the sheet

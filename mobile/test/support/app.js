@@ -20,8 +20,9 @@ function watchAppState({ AppState }) {
 
 /**
  * A cold start of the whole app at a link's `path`, signed in first when given a `guest`. Only the
- * phone's storage outlasts it. Resolves to the testing library, with `press(name)` and
- * `setAppState(state)`. A test that needs the app's own modules requires them after this.
+ * phone's storage outlasts it. Resolves to the testing library, with `press(name)`, `pressBack()` for
+ * Android's button and `setAppState(state)`. A test that needs the app's own modules requires them
+ * after this.
  */
 export async function launchApp({ path = '', guest } = {}) {
   library?.cleanup();
@@ -46,6 +47,15 @@ export async function launchApp({ path = '', guest } = {}) {
     ...library,
     async press(name, role = 'button') {
       fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+    },
+    async pressBack() {
+      // An open dialog is a window of its own, and gets the press in place of the app.
+      const dialog = screen.UNSAFE_queryAllByType(native.Modal).at(-1);
+      await act(async () =>
+        dialog
+          ? dialog.props.onRequestClose()
+          : native.DeviceEventEmitter.emit('hardwareBackPress'),
+      );
     },
     setAppState: (state) => act(async () => setAppState(state)),
   };

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useServerForm } from '../../hooks/useServerForm';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -7,19 +8,21 @@ import { FormField } from '../FormField';
 import { Notice } from '../Notice';
 
 /**
- * A card of `fields` that `schema` checks and `send` submits. Enter moves on, then submits. A field
- * with `shownWhen(values)` appears only while that holds.
+ * A card of `fields` that `schema` checks and `send` submits, which closes the screen unless it
+ * resolves to false. Enter moves on, then submits. A field with `shownWhen(values)` appears only while
+ * that holds. `links(values)` goes under the button.
  */
-export function AccountForm({ schema, fields, startWith, send, action, note, children }) {
+export function AccountForm({ schema, fields, startWith, send, action, note, links }) {
   const defaultValues = Object.fromEntries(
     fields.map(({ name }) => [name, startWith?.[name] ?? '']),
   );
   const { control, setFocus, submit, busy, refusal } = useServerForm({
     schema,
     defaultValues,
-    send,
+    send: async (form) => (await send(form)) !== false && leave(),
   });
   const values = useWatch({ control });
+  const leave = useLeaveGuard(fields.some(({ name }) => values[name] !== defaultValues[name]));
   const shown = fields.filter(({ shownWhen }) => shownWhen?.(values) ?? true);
   return (
     <Card>
@@ -31,6 +34,7 @@ export function AccountForm({ schema, fields, startWith, send, action, note, chi
             key={field.name}
             control={control}
             enterKeyHint={next ? 'next' : 'go'}
+            submitBehavior={next ? 'submit' : 'blurAndSubmit'}
             onSubmitEditing={() => (next ? setFocus(next.name) : submit())}
             {...field}
           />
@@ -38,7 +42,7 @@ export function AccountForm({ schema, fields, startWith, send, action, note, chi
       })}
       {refusal && <Notice tone="red" text={refusal} />}
       <Button title={action} busy={busy} onPress={submit} />
-      {children}
+      {links?.(values)}
     </Card>
   );
 }

@@ -5,8 +5,8 @@ import { mainEntrance } from '../../../../core/placeCategories';
 import { canOpenSettings, openSettings } from '../../device/settings';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { Button } from '../Button';
-import { Field } from '../Field';
 import { PlaceRow } from '../guide/PlaceRow';
+import { PlaceSearchField } from '../guide/PlaceSearchField';
 import { Notice } from '../Notice';
 import { ScreenList } from '../ScreenList';
 import { StateCard } from '../StateCard';
@@ -50,14 +50,11 @@ export function StartPicker({ places, start }) {
               onPress={() => start.choose(null)}
             />
           )}
-          <Field
-            hideLabel
+          <PlaceSearchField
             label="Search for a starting place"
             placeholder="Search for a place near you"
-            icon={mdiMagnify}
             value={text}
-            onChangeText={setText}
-            autoCorrect={false}
+            onChange={setText}
           />
         </>
       }

@@ -17,7 +17,7 @@ export function HeightDialog({ value, onDone }) {
   }
 
   return (
-    <Dialog title="How tall is your child?" onClose={() => onDone(value)}>
+    <Dialog hasField title="How tall is your child?" onClose={() => onDone(value)}>
       <Field
         label="Height in cm"
         hint="Rides whose limit is not known are left out."

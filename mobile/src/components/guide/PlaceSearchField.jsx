@@ -5,7 +5,8 @@ import { space } from '../../theme';
 import { Field } from '../Field';
 import { IconButton } from '../IconButton';
 
-export function PlaceSearchField({ value, onChange }) {
+/** The other props are the Field's, such as another `label`. */
+export function PlaceSearchField({ value, onChange, ...props }) {
   return (
     <Field
       label="Search places"
@@ -27,6 +28,7 @@ export function PlaceSearchField({ value, onChange }) {
           />
         )
       }
+      {...props}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useBasket } from '../../hooks/useBasket';
 import { useCheckout } from '../../hooks/useCheckout';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { shortDate } from '../../utils/dateText';
 import { plural } from '../../utils/plural';
 import { daysAround } from '../../utils/visitDays';
@@ -22,6 +23,10 @@ export function ShopForm({ title, status, park, today, days, products, noteFor, 
   const suits = (day) => !noteFor(day)?.disabled && (wantedDates?.includes(day.date) ?? true);
   const day = days.find(({ date }) => date === picked) ?? days.find(suits) ?? days[0];
   const basket = useBasket(products, day.date, { firstProductId: wanted.productId });
+  // Paying leaves this screen by itself, and needs no question.
+  useLeaveGuard(
+    !checkout.busy && basket.lines.some(({ holderNames }) => holderNames.some(Boolean)),
+  );
 
   // Once the guest acts on a date, a sell-out must not move them to another unnoticed.
   function holdDate(date = day.date) {

@@ -6,6 +6,8 @@ import { Button } from '../Button';
 import { Dialog } from '../Dialog';
 import { Field } from '../Field';
 
+const UNSAVED = { message: 'Save this name, or choose Cancel to drop it.' };
+
 /** The server checks the name, which keeps the form libraries out of the app's first load. */
 export function RenameDialog({ ticket, onClose }) {
   const [name, setName] = useState(ticket.holderName);
@@ -15,8 +17,10 @@ export function RenameDialog({ ticket, onClose }) {
     onClose();
   }, setRefusal);
 
+  const goBack = () => (name === ticket.holderName ? onClose() : setRefusal(UNSAVED));
+
   return (
-    <Dialog title="Who is this ticket for?" onClose={onClose}>
+    <Dialog hasField title="Who is this ticket for?" onClose={goBack}>
       <Field
         label="Name on the ticket"
         hint="The code stays the same."

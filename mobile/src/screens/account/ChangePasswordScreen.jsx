@@ -12,13 +12,12 @@ const FIELDS = [
   newPassword('newPassword', 'New password'),
 ];
 
-export default function ChangePasswordScreen({ navigation }) {
+export default function ChangePasswordScreen() {
   const signedIn = useSignedIn();
 
   async function send(form) {
     await postPasswordChange(form);
     toastDone('Your password is changed.');
-    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

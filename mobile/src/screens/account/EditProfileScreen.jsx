@@ -22,14 +22,13 @@ const fieldsFor = (user) => [
   },
 ];
 
-export default function EditProfileScreen({ navigation }) {
+export default function EditProfileScreen() {
   const user = useSession((state) => state.user);
   const signedIn = useSignedIn();
 
   async function send({ displayName, ...address }) {
     await updateProfile({ displayName, ...(isNewEmail(address.email, user) && address) });
     toastDone('Your profile is saved.');
-    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

@@ -7,17 +7,19 @@ import { SignInPrompt } from '../../components/SignInPrompt';
 import { Text } from '../../components/Text';
 import { ACCOUNT_MENU, VISIT_MENU } from '../../config/accountMenu';
 import { useSignedIn } from '../../hooks/useSignedIn';
+import { receiptWarning } from '../../stores/checkout';
 import { confirm } from '../../stores/confirmation';
 import { endSession, useSession } from '../../stores/session';
 
+const SIGN_OUT = {
+  title: 'Sign out?',
+  message: 'Your tickets will be removed from this phone until you sign in again.',
+  yes: 'Sign out and remove tickets',
+  destructive: true,
+};
+
 async function signOut() {
-  const agreed = await confirm({
-    title: 'Sign out?',
-    message: 'Your tickets will be removed from this phone until you sign in again.',
-    yes: 'Sign out and remove tickets',
-    destructive: true,
-  });
-  if (agreed) await endSession();
+  if (await confirm((await receiptWarning(SIGN_OUT.yes)) ?? SIGN_OUT)) await endSession();
 }
 
 export default function MeScreen() {

@@ -8,21 +8,37 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { SIGN_IN_MODES } from '../../config/signInModes';
 import { useSaved } from '../../hooks/useResource';
+import { receiptWarning } from '../../stores/checkout';
+import { confirm } from '../../stores/confirmation';
 import { parkResource } from '../../stores/park';
-import { beginSession } from '../../stores/session';
+import { beginSession, useSession } from '../../stores/session';
 
 const CALLS = { signIn: postSignIn, register: postRegistration, reset: postPasswordReset };
 
-export default function SignInScreen({ navigation, route }) {
-  const [mode, setMode] = useState('signIn');
+/** Signing in removes what another account left on this phone, so that may need a yes first. */
+async function enter(session) {
+  const isAnother = session.user.id !== useSession.getState().user?.id;
+  const warning = isAnother && (await receiptWarning('Switch account anyway'));
+  if (warning && !(await confirm(warning))) return false;
+  return beginSession(session);
+}
+
+export default function SignInScreen({ route }) {
+  const [{ mode, email }, setForm] = useState({ mode: 'signIn' });
   const park = useSaved(parkResource);
   const { action, headline, note, schema, fields } = SIGN_IN_MODES[mode];
   const others = Object.entries(SIGN_IN_MODES).filter(([name]) => name !== mode);
 
-  async function send(form) {
-    await beginSession(await CALLS[mode](form));
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const links = (typed) =>
+    others.map(([name, { link }]) => (
+      <Button
+        key={name}
+        title={link}
+        look="quiet"
+        small
+        onPress={() => setForm({ mode: name, email: typed.email })}
+      />
+    ));
 
   return (
     <Screen title={action}>
@@ -36,13 +52,11 @@ export default function SignInScreen({ navigation, route }) {
       </Card>
       <AccountForm
         key={mode}
-        {...{ action, schema, fields, send }}
+        {...{ action, schema, fields, links }}
+        startWith={{ email }}
+        send={async (form) => enter(await CALLS[mode](form))}
         note={note ?? route.params?.reason}
-      >
-        {others.map(([name, { link }]) => (
-          <Button key={name} title={link} look="quiet" small onPress={() => setMode(name)} />
-        ))}
-      </AccountForm>
+      />
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { ParkMap } from '../../components/map/ParkMap';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
+import { useCloseOnBack } from '../../hooks/useCloseOnBack';
 import { usePosition } from '../../hooks/usePosition';
 import { useWaits } from '../../hooks/useWaits';
 import { shadow, space } from '../../theme';
@@ -64,6 +65,7 @@ export function MapExplorer({ info, places, selectedId }) {
 
   const moveTo = (focus) => setCamera({ focus, placeId: camera.placeId, moves: camera.moves + 1 });
   const select = (id) => navigation.setParams({ placeId: id ?? undefined });
+  useCloseOnBack(Boolean(selected), () => select(null));
 
   // Each of these moves the map once, so that it stays where the guest then drags it.
   if (selected && camera.placeId !== selected.id) {

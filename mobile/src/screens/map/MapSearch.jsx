@@ -1,13 +1,12 @@
-import { mdiClose, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { Field } from '../../components/Field';
-import { IconButton } from '../../components/IconButton';
+import { PlaceSearchField } from '../../components/guide/PlaceSearchField';
 import { MenuRow } from '../../components/MenuRow';
 import { Text } from '../../components/Text';
-import { lookOf } from '../../config/placeLooks';
+import { lookOf, whatAndWhere } from '../../config/placeLooks';
+import { useCloseOnBack } from '../../hooks/useCloseOnBack';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
 import { space } from '../../theme';
 
@@ -21,6 +20,7 @@ export function MapSearch({ places, onChoose }) {
   const maxHeight = useWindowDimensions().height * LIST_SHARE;
   // The search trails the typing, and until it catches up it gives every place.
   const searching = text.trim() !== '' && results !== places;
+  useCloseOnBack(text !== '', () => setText(''));
 
   function choose(place) {
     Keyboard.dismiss();
@@ -30,26 +30,12 @@ export function MapSearch({ places, onChoose }) {
 
   return (
     <>
-      <Field
-        hideLabel
+      <PlaceSearchField
         label="Search the map"
         placeholder="Search the map"
-        icon={mdiMagnify}
         value={text}
-        onChangeText={setText}
-        autoCorrect={false}
-        enterKeyHint="search"
+        onChange={setText}
         onSubmitEditing={() => searching && results[0] && choose(results[0])}
-        trailing={
-          text !== '' && (
-            <IconButton
-              label="Clear the search"
-              icon={mdiClose}
-              onPress={() => setText('')}
-              style={styles.clear}
-            />
-          )
-        }
       />
       {searching && (
         <Card style={styles.card}>
@@ -59,15 +45,14 @@ export function MapSearch({ places, onChoose }) {
             contentContainerStyle={styles.list}
           >
             {results.slice(0, MOST_RESULTS).map((place) => {
-              const { icon, tone, label } = lookOf(place);
-              const detail = [label, place.area].filter(Boolean).join(' · ');
+              const { icon, tone } = lookOf(place);
               return (
                 <MenuRow
                   key={place.id}
                   icon={icon}
                   tone={tone}
                   title={place.name}
-                  detail={detail}
+                  detail={whatAndWhere(place)}
                   onPress={() => choose(place)}
                 />
               );
@@ -85,7 +70,6 @@ export function MapSearch({ places, onChoose }) {
 }
 
 const styles = StyleSheet.create({
-  clear: { borderWidth: 0, marginRight: space.xs },
   card: { padding: 0, overflow: 'hidden' },
   list: { gap: space.md, padding: space.md },
 });

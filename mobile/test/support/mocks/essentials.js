@@ -31,10 +31,10 @@ jest.mock('expo-network', () => ({
   },
 }));
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => ({
+  ...require('react-native-safe-area-context/jest/mock').default,
+  initialWindowMetrics: mockPhone.window,
+}));
 
 // FlashList draws nothing until native layout has measured it.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
