@@ -86,6 +86,17 @@ test('signing in to another account asks before it removes a receipt', async () 
   expect([...phone.storage.values()].join()).not.toContain('receipt');
 });
 
+test('deleting the account asks about a receipt that the server has not accepted', async () => {
+  const { order } = await payThenLoseSignal();
+  for (const [key, text] of phone.storage) {
+    phone.storage.set(key, text.replace('"receipt":"', '"receipt":"damaged'));
+  }
+  const { screen, press } = await launchApp({ path: '/delete-account' });
+  server.setOffline(false);
+  await press('Delete my account');
+  expect(await screen.findByText(new RegExp(`you paid for order ${order.reference}`))).toBeTruthy();
+});
+
 test('days say whether they are closed, off sale, sold out or nearly', () => {
   const noteFor = visitDayNotes({
     products: [{ validDates: ['over', 'gone', 'scarce', 'free'] }],

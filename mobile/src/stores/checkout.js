@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { getOrder, postOrder, postPayment } from '../api/shop';
+import { confirm } from './confirmation';
 import { createResource } from './createResource';
 import { useSession } from './session';
 import { keepOrder, ordersResource } from './shop';
@@ -94,22 +95,22 @@ export const isPaymentInDoubt = () =>
   savedPurchases().some(({ orderId, payment }) => orderId && (!payment || payment.receipt));
 
 /**
- * The question for `confirm()` before a step, named `yes`, that would remove a receipt which the server
- * has not acknowledged. Resolves to undefined when there is none.
+ * Asks before a step, named `yes`, that would remove a receipt which the server has not acknowledged.
+ * Resolves to the answer. With no such receipt, that is `otherwise()`.
  */
-export async function receiptWarning(yes) {
+export async function mayDropReceipt(yes, otherwise = () => true) {
   await Promise.all([purchasesResource.restore(), ordersResource.restore()]);
   const paid = savedPurchases().find(({ payment }) => payment?.receipt);
-  if (!paid) return undefined;
+  if (!paid) return otherwise();
   const order = ordersResource.store.getState().data?.find(({ id }) => id === paid.orderId);
   const { email } = useSession.getState().user;
-  return {
+  return confirm({
     title: 'A payment is not confirmed yet',
     message: `This phone holds the proof that you paid for order ${order?.reference ?? paid.orderId}, and would lose it. Stay signed in as ${email}, with a signal, until the order reads Paid. Or note the order for guest services.`,
     yes,
     no: 'Keep the proof',
     destructive: true,
-  };
+  });
 }
 
 /**

@@ -16,9 +16,11 @@ export function PayBar({ basket, checkout, note, refusal, onPay = () => checkout
     title: 'View order',
     onPress: () => navigation.navigate('Order', { id: setback.orderId }),
   };
+  // Once the shop has caught up with the server's refusal, it would say the same thing twice.
+  const showsSetback = setback && (viewOrder || !refusal);
   return (
     <>
-      {setback && <Notice tone="red" text={setback.text} action={viewOrder} />}
+      {showsSetback && <Notice tone="red" text={setback.text} action={viewOrder} />}
       <Text variant="small" color={obstacle ? 'orangeInk' : 'muted'} center aria-live="polite">
         {obstacle || note}
       </Text>

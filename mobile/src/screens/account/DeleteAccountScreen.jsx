@@ -14,6 +14,7 @@ import { useOpenTab } from '../../hooks/useOpenTab';
 import { useParkClock } from '../../hooks/useParkClock';
 import { useResource } from '../../hooks/useResource';
 import { useSignedIn } from '../../hooks/useSignedIn';
+import { mayDropReceipt } from '../../stores/checkout';
 import { confirm } from '../../stores/confirmation';
 import { deleteAccount } from '../../stores/session';
 import { ticketsResource } from '../../stores/tickets';
@@ -61,6 +62,7 @@ function DeletionSteps() {
   const [failure, setFailure] = useState();
   const [remove, busy] = useAction(async () => {
     setFailure(undefined);
+    if (!(await mayDropReceipt('Go on with deleting'))) return;
     if (!(await askToDelete(upcomingOf(await latestTickets(), today).length))) return;
     await deleteAccount();
     toastDone('Your account is deleted.');

@@ -7,7 +7,7 @@ import { SignInPrompt } from '../../components/SignInPrompt';
 import { Text } from '../../components/Text';
 import { ACCOUNT_MENU, VISIT_MENU } from '../../config/accountMenu';
 import { useSignedIn } from '../../hooks/useSignedIn';
-import { receiptWarning } from '../../stores/checkout';
+import { mayDropReceipt } from '../../stores/checkout';
 import { confirm } from '../../stores/confirmation';
 import { endSession, useSession } from '../../stores/session';
 
@@ -19,7 +19,7 @@ const SIGN_OUT = {
 };
 
 async function signOut() {
-  if (await confirm((await receiptWarning(SIGN_OUT.yes)) ?? SIGN_OUT)) await endSession();
+  if (await mayDropReceipt(SIGN_OUT.yes, () => confirm(SIGN_OUT))) await endSession();
 }
 
 export default function MeScreen() {

@@ -8,8 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { SIGN_IN_MODES } from '../../config/signInModes';
 import { useSaved } from '../../hooks/useResource';
-import { receiptWarning } from '../../stores/checkout';
-import { confirm } from '../../stores/confirmation';
+import { mayDropReceipt } from '../../stores/checkout';
 import { parkResource } from '../../stores/park';
 import { beginSession, useSession } from '../../stores/session';
 
@@ -18,8 +17,7 @@ const CALLS = { signIn: postSignIn, register: postRegistration, reset: postPassw
 /** Signing in removes what another account left on this phone, so that may need a yes first. */
 async function enter(session) {
   const isAnother = session.user.id !== useSession.getState().user?.id;
-  const warning = isAnother && (await receiptWarning('Switch account anyway'));
-  if (warning && !(await confirm(warning))) return false;
+  if (isAnother && !(await mayDropReceipt('Switch account anyway'))) return false;
   return beginSession(session);
 }
 

@@ -10,7 +10,7 @@ import { WaitBadge } from '../../components/guide/WaitBadge';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { lookOf } from '../../config/placeLooks';
+import { whatAndWhere } from '../../config/placeLooks';
 import { useBottomSpace } from '../../hooks/useBottomSpace';
 import { colors, radius, shadow, space } from '../../theme';
 
@@ -38,7 +38,7 @@ export function PlaceSheet({ place, wait, onClose }) {
               {place.name}
             </Text>
             <Text variant="small" color="muted" numberOfLines={2}>
-              {[lookOf(place).label, place.area].filter(Boolean).join(' · ')}
+              {whatAndWhere(place)}
             </Text>
             {wait && place.type !== 'service' && (
               <Row wrap gap="xs">
