@@ -67,7 +67,7 @@ const product = z.object({
   priceMinor: z.int('Use a whole number of minor units, like 4900 for 49.00.').min(0),
   maxPerOrder: z.int().min(1).max(100),
   validDates: z.array(dateSchema).optional(),
-  days: z.int().min(0).default(0),
+  days: z.int().min(0).max(36_500).default(0),
 });
 
 const show = z
