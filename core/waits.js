@@ -53,12 +53,16 @@ export function describeWait(wait, { now, parkOpen }) {
 }
 
 const STATUS_ORDER = ['open', 'vqOnly', 'delayed', 'closed', 'unknown'];
-const collator = new Intl.Collator('en', { sensitivity: 'base', numeric: true });
+// Made on first use, since loading the collation tables would delay the app's start.
+let collator;
 
 const rankOf = (wait) =>
   queueMinutes(wait) === null ? 1 + STATUS_ORDER.indexOf(wait?.status ?? 'unknown') : 0;
 
-export const compareNames = (a, b) => collator.compare(a.name, b.name);
+export function compareNames(a, b) {
+  collator ??= new Intl.Collator('en', { sensitivity: 'base', numeric: true });
+  return collator.compare(a.name, b.name);
+}
 
 const byName = (a, b) => compareNames(a.place, b.place);
 
