@@ -40,7 +40,7 @@ export const reloadPassCover = () => Promise.all([mediaResource.reload(), passes
 
 async function keepSelfie(selfie) {
   await forgetPictures();
-  await selfieResource.update((known) => known && { ...known, selfie });
+  await selfieResource.update((known) => known && { consent: known.consent, selfie });
 }
 
 export const registerSelfie = async (image, consentVersion) =>
