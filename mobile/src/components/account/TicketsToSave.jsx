@@ -5,10 +5,13 @@ import { useSaved } from '../../hooks/useResource';
 import { parkResource } from '../../stores/park';
 import { longDate } from '../../utils/dateText';
 import { Card } from '../Card';
+import { FewAtATime } from '../FewAtATime';
 import { Icon } from '../Icon';
 import { MenuRow } from '../MenuRow';
 import { Text } from '../Text';
 import { ShareDialog } from '../tickets/ShareDialog';
+
+const TICKETS_AT_A_TIME = 20;
 
 /** Offers each ticket as a picture, for a guest who is about to lose them from the app. */
 export function TicketsToSave({ tickets }) {
@@ -23,16 +26,22 @@ export function TicketsToSave({ tickets }) {
         They are paid for and stay good at the gate, but you will need a picture of each one to get
         in.
       </Text>
-      {tickets.map((ticket) => (
-        <MenuRow
-          key={ticket.id}
-          icon={mdiTicketConfirmationOutline}
-          title={`Save the ticket for ${ticket.holderName}`}
-          detail={`${longDate(ticket.visitDate)}\n${ticket.shortCode}`}
-          trailing={<Icon path={mdiDownloadOutline} color="navy" />}
-          onPress={() => setChosen(ticket)}
-        />
-      ))}
+      <FewAtATime
+        items={tickets}
+        count={TICKETS_AT_A_TIME}
+        more={`Show more of your ${tickets.length} tickets`}
+      >
+        {(ticket) => (
+          <MenuRow
+            key={ticket.id}
+            icon={mdiTicketConfirmationOutline}
+            title={`Save the ticket for ${ticket.holderName}`}
+            detail={`${longDate(ticket.visitDate)}\n${ticket.shortCode}`}
+            trailing={<Icon path={mdiDownloadOutline} color="navy" />}
+            onPress={() => setChosen(ticket)}
+          />
+        )}
+      </FewAtATime>
       {chosen && (
         <ShareDialog
           purpose="save"

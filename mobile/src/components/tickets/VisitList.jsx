@@ -1,35 +1,31 @@
-import { useState } from 'react';
-
 import { useParkClock } from '../../hooks/useParkClock';
 import { visitsOf } from '../../utils/visits';
-import { Button } from '../Button';
+import { FewAtATime } from '../FewAtATime';
 import { Section } from '../Section';
 import { VisitCard } from './VisitCard';
 
-const PAST_VISITS_AT_A_TIME = 5;
+const VISITS_AT_A_TIME = 5;
+
+const isRefunded = ({ party }) => party.every(({ status }) => status === 'refunded');
 
 export function VisitList({ tickets }) {
   const clock = useParkClock();
-  const [pastShown, setPastShown] = useState(PAST_VISITS_AT_A_TIME);
   const { upcoming, past } = visitsOf(tickets, clock.today);
+  const refundedLast = [
+    ...upcoming.filter((visit) => !isRefunded(visit)),
+    ...upcoming.filter(isRefunded),
+  ];
 
   return (
     <>
-      {upcoming.map((visit) => (
-        <VisitCard key={visit.date} visit={visit} clock={clock} />
-      ))}
+      <FewAtATime items={refundedLast} count={VISITS_AT_A_TIME} more="Show later visits">
+        {(visit) => <VisitCard key={visit.date} visit={visit} clock={clock} />}
+      </FewAtATime>
       {past.length > 0 && (
         <Section title="Past visits">
-          {past.slice(0, pastShown).map((visit) => (
-            <VisitCard key={visit.date} visit={visit} clock={clock} past />
-          ))}
-          {past.length > pastShown && (
-            <Button
-              title="Show earlier visits"
-              look="quiet"
-              onPress={() => setPastShown(pastShown + PAST_VISITS_AT_A_TIME)}
-            />
-          )}
+          <FewAtATime items={past} count={VISITS_AT_A_TIME} more="Show earlier visits">
+            {(visit) => <VisitCard key={visit.date} visit={visit} clock={clock} past />}
+          </FewAtATime>
         </Section>
       )}
     </>
