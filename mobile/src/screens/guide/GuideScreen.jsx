@@ -3,17 +3,15 @@ import { View } from 'react-native';
 
 import { heightLabel } from '../../../../core/heightRule';
 import { filterPlaces } from '../../../../core/placeFilters';
-import { ChipChoice } from '../../components/ChipChoice';
 import { GuideFilters } from '../../components/guide/GuideFilters';
 import { NoMatches } from '../../components/guide/NoMatches';
 import { PlaceCount } from '../../components/guide/PlaceCount';
+import { PlaceFinderBar } from '../../components/guide/PlaceFinderBar';
 import { PlaceRow } from '../../components/guide/PlaceRow';
-import { PlaceSearchField } from '../../components/guide/PlaceSearchField';
 import { Icon } from '../../components/Icon';
 import { ResourceStatus } from '../../components/ResourceStatus';
 import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
-import { PLACE_TYPE_CHOICES } from '../../config/placeLooks';
 import { usePlaceFinder } from '../../hooks/usePlaceFinder';
 import { useSaved } from '../../hooks/useResource';
 import { useWaits } from '../../hooks/useWaits';
@@ -45,17 +43,7 @@ export default function GuideScreen({ navigation }) {
     <Screen
       title="Park guide"
       scroll={false}
-      pinned={
-        <>
-          <PlaceSearchField value={filters.text} onChange={(text) => change({ text })} />
-          <ChipChoice
-            label="Type of place"
-            options={PLACE_TYPE_CHOICES}
-            value={filters.type}
-            onChange={(type) => change({ type })}
-          />
-        </>
-      }
+      pinned={<PlaceFinderBar filters={filters} change={change} />}
     >
       <ScreenList
         ref={list}

@@ -2,16 +2,14 @@ import { mdiMapMarkerPath, mdiPlus } from '@mdi/js';
 
 import { heightLabel } from '../../../../core/heightRule';
 import { filterPlaces } from '../../../../core/placeFilters';
-import { ChipChoice } from '../../components/ChipChoice';
 import { NoMatches } from '../../components/guide/NoMatches';
+import { PlaceFinderBar } from '../../components/guide/PlaceFinderBar';
 import { PlaceRow } from '../../components/guide/PlaceRow';
-import { PlaceSearchField } from '../../components/guide/PlaceSearchField';
 import { Icon } from '../../components/Icon';
 import { ResourceStatus } from '../../components/ResourceStatus';
 import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { StateCard } from '../../components/StateCard';
-import { PLACE_TYPE_CHOICES } from '../../config/placeLooks';
 import { useAction } from '../../hooks/useAction';
 import { editItinerary, useItineraries } from '../../hooks/useItineraries';
 import { usePlaceFinder } from '../../hooks/usePlaceFinder';
@@ -49,17 +47,7 @@ export default function AddStopScreen({ navigation, route }) {
       title="Add a stop"
       subtitle={busy ? 'Adding…' : `To your itinerary for ${shortDate(plan.date)}`}
       scroll={false}
-      pinned={
-        <>
-          <PlaceSearchField value={filters.text} onChange={(text) => change({ text })} />
-          <ChipChoice
-            label="Type of place"
-            options={PLACE_TYPE_CHOICES}
-            value={filters.type}
-            onChange={(type) => change({ type })}
-          />
-        </>
-      }
+      pinned={<PlaceFinderBar filters={filters} change={change} />}
     >
       <ScreenList
         ref={list}
