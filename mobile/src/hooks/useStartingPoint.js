@@ -1,8 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { isInside } from '../../../core/geo';
 import { MAX_OFF_PATH_M } from '../../../core/router';
 import { usePosition } from './usePosition';
+
+// Most fixes come sooner, and a list of places would only flash by.
+const FIX_EXPECTED_MS = 1500;
 
 function obstacleTo(info, status, position) {
   if (status === 'denied') return 'denied';
@@ -18,8 +21,14 @@ export function useStartingPoint(info, places, firstId) {
   const located = usePosition(true);
   const [placeId, setPlaceId] = useState(firstId);
   const [changing, setChanging] = useState(false);
+  const [fixIsLate, setFixIsLate] = useState(false);
   const place = places.find(({ id }) => id === placeId);
   const obstacle = obstacleTo(info, located.status, located.position);
+
+  useEffect(() => {
+    const timer = setTimeout(setFixIsLate, FIX_EXPECTED_MS, true);
+    return () => clearTimeout(timer);
+  }, []);
 
   return {
     place,
@@ -27,6 +36,7 @@ export function useStartingPoint(info, places, firstId) {
     obstacle,
     name: place?.name ?? 'your location',
     asking: changing || Boolean(!place && obstacle),
+    awaitingFix: obstacle === 'locating' && !fixIsLate && !changing,
     change: () => setChanging(true),
     choose(chosen) {
       setPlaceId(chosen?.id);

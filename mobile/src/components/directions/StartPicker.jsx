@@ -1,9 +1,11 @@
 import { mdiCrosshairsGps, mdiMagnify } from '@mdi/js';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { mainEntrance } from '../../../../core/placeCategories';
 import { canOpenSettings, openSettings } from '../../device/settings';
 import { usePlaceSearch } from '../../hooks/usePlaceSearch';
+import { space } from '../../theme';
 import { Button } from '../Button';
 import { PlaceRow } from '../guide/PlaceRow';
 import { PlaceSearchField } from '../guide/PlaceSearchField';
@@ -29,6 +31,13 @@ function entranceFirst(places) {
 export function StartPicker({ places, start }) {
   const [text, setText] = useState('');
   const matches = usePlaceSearch(places, text);
+  if (start.awaitingFix) {
+    return (
+      <View style={styles.waiting}>
+        <StateCard message="Finding your location…" />
+      </View>
+    );
+  }
   return (
     <ScreenList
       data={text.trim() ? matches : entranceFirst(places)}
@@ -62,3 +71,5 @@ export function StartPicker({ places, start }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ waiting: { paddingHorizontal: space.gutter } });

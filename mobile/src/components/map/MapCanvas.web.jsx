@@ -65,6 +65,7 @@ function addOverlays(map, info, pictures) {
 export function MapCanvas({ info, files, data, view, onSelect, onFail }) {
   const container = useRef(null);
   const sent = useRef({});
+  const drawn = useRef(false);
   const [map, setMap] = useState(null);
 
   const select = useEffectEvent(({ target, point, lngLat }) => {
@@ -82,9 +83,11 @@ export function MapCanvas({ info, files, data, view, onSelect, onFail }) {
       return null;
     }
   });
-  const move = useEffectEvent(() =>
-    map.resize().fitBounds(view.bounds, { padding: view.padding, duration: MOVE_MS, linear: true }),
-  );
+  const move = useEffectEvent(() => {
+    // Until something is drawn there is nothing to glide from, and gliding would delay the labels.
+    const duration = drawn.current ? MOVE_MS : 0;
+    map.resize().fitBounds(view.bounds, { padding: view.padding, duration, linear: true });
+  });
   const finish = useEffectEvent(({ target }) => {
     addOverlays(target, info, files.pictures);
     setMap(target);
@@ -93,6 +96,7 @@ export function MapCanvas({ info, files, data, view, onSelect, onFail }) {
   useEffect(() => {
     const opened = open();
     opened?.once('style.load', (event) => finish(event));
+    opened?.once('load', () => (drawn.current = true));
     opened?.on('click', (event) => select(event));
     return () => opened?.remove();
   }, []);
