@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { until } from '../server/test/support/until.js';
 import { openPark } from './support/park.js';
 import { press, see, shot } from './support/phone.js';
 import { drawn } from './support/tour.js';
+
+const DRAG_MS = 5000;
 
 const { server, newPhone } = await openPark();
 const places = await (await fetch(`${server.url}/api/places`)).json();
@@ -87,10 +90,19 @@ test('a place leads to its pin and to directions, and its sheet drags shut', asy
   await press(page, 'Show on map');
   await visitDirections();
 
-  await page.getByRole('heading', { name: place.name }).hover();
-  await page.mouse.down();
-  await page.mouse.move(195, 840, { steps: 10 });
-  await page.mouse.up();
+  async function dragShut() {
+    const heading = page.getByRole('heading', { name: place.name });
+    await heading.hover({ timeout: DRAG_MS });
+    await page.mouse.down();
+    await page.mouse.move(195, 840, { steps: 10 });
+    await page.mouse.up();
+    await heading.waitFor({ state: 'hidden', timeout: DRAG_MS });
+  }
+  // A drag that begins while the sheet is still sliding in can miss it.
+  await until(async () => {
+    await dragShut().catch((error) => assert.equal(error.name, 'TimeoutError'));
+    return page.getByRole('button', { name: 'Near me' }).isVisible();
+  });
   await press(page, 'Near me');
   await see(page, 'Choose a starting place');
 });

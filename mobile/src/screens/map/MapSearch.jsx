@@ -16,10 +16,11 @@ const LIST_SHARE = 0.36;
 
 export function MapSearch({ places, onChoose }) {
   const [text, setText] = useState('');
-  const results = usePlaceSearch(places, text);
+  // Indexing the places while the map loads would delay it, and most guests never search here.
+  const [touched, setTouched] = useState(false);
+  const searching = text.trim() !== '';
+  const results = usePlaceSearch(touched || searching ? places : undefined, text);
   const maxHeight = useWindowDimensions().height * LIST_SHARE;
-  // The search trails the typing, and until it catches up it gives every place.
-  const searching = text.trim() !== '' && results !== places;
   useCloseOnBack(text !== '', () => setText(''));
 
   function choose(place) {
@@ -35,6 +36,7 @@ export function MapSearch({ places, onChoose }) {
         placeholder="Search the map"
         value={text}
         onChange={setText}
+        onFocus={() => setTouched(true)}
         onSubmitEditing={() => searching && results[0] && choose(results[0])}
       />
       {searching && (
