@@ -24,7 +24,7 @@ export const smallTargets = (page) =>
       .map((control) => `under 44 points: ${control.ariaLabel ?? control.textContent}`),
   );
 
-/** The text that runs off the side of the screen, or out of the box that hides its overflow. */
+/** The text that runs off the side of the screen, or out of a box that is filled or hides it. */
 export const clippedText = (page) =>
   page.evaluate(() => {
     function isClipped(text) {
@@ -32,11 +32,11 @@ export const clippedText = (page) =>
       range.selectNode(text);
       const { left, right } = range.getBoundingClientRect();
       for (let box = text.parentElement; box; box = box.parentElement) {
-        const { overflowX, textOverflow } = getComputedStyle(box);
+        const { overflowX, textOverflow, backgroundColor } = getComputedStyle(box);
         if (overflowX === 'auto' || textOverflow === 'ellipsis') return false;
         const edges = box.getBoundingClientRect();
-        if (overflowX === 'hidden' && (left < edges.left - 1 || right > edges.right + 1))
-          return true;
+        const bounds = overflowX === 'hidden' || backgroundColor !== 'rgba(0, 0, 0, 0)';
+        if (bounds && (left < edges.left - 1 || right > edges.right + 1)) return true;
       }
       return right > innerWidth;
     }

@@ -28,6 +28,6 @@ export function ValueRow({ label, value, total }) {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'baseline', rowGap: 0 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, maxWidth: '100%' },
   value: { maxWidth: '65%', textAlign: 'right' },
 });

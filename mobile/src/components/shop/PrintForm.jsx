@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useBasket } from '../../hooks/useBasket';
 import { useCheckout } from '../../hooks/useCheckout';
+import { useLargeText } from '../../hooks/useLargeText';
 import { shortDate } from '../../utils/dateText';
 import { plural } from '../../utils/plural';
 import { Column } from '../Column';
@@ -18,6 +19,7 @@ import { ProductCard } from './ProductCard';
 export function PrintForm({ title, status, item, clock: { park, today }, products }) {
   const checkout = useCheckout(park, 'print');
   const basket = useBasket(products, today, { mediaId: item.id });
+  const largeText = useLargeText();
   const note =
     basket.count > 0
       ? `${plural(basket.count, 'gift')} to collect in the park`
@@ -36,7 +38,7 @@ export function PrintForm({ title, status, item, clock: { park, today }, product
     >
       {status}
       <Row>
-        <PrivatePicture path={item.thumbnailUrl} style={styles.photo} />
+        {!largeText && <PrivatePicture path={item.thumbnailUrl} style={styles.photo} />}
         <Column grow>
           <Text variant="strong">{item.placeName}</Text>
           <Text variant="small" color="muted">

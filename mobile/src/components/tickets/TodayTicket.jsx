@@ -1,6 +1,7 @@
 import { mdiChevronRight, mdiQrcode } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
 
+import { useLargeText } from '../../hooks/useLargeText';
 import { useParkClock } from '../../hooks/useParkClock';
 import { useSaved } from '../../hooks/useResource';
 import { ticketsResource } from '../../stores/tickets';
@@ -18,6 +19,7 @@ export function TodayTicket() {
   const navigation = useNavigation();
   const tickets = useSaved(ticketsResource) ?? [];
   const { today } = useParkClock();
+  const largeText = useLargeText();
   const party = partyOn(tickets, today).filter((ticket) => ticket.status !== 'refunded');
   if (party.length === 0) return null;
 
@@ -26,7 +28,7 @@ export function TodayTicket() {
   return (
     <Card look="cream" onPress={() => navigation.navigate('TicketQr', { id: next.id })}>
       <Row>
-        <IconTile icon={mdiQrcode} tone="orange" size={56} />
+        {!largeText && <IconTile icon={mdiQrcode} tone="orange" size={56} />}
         <Column grow>
           <Text variant="overline" color="orangeInk">
             {next.status === 'used' ? 'Enjoy your day' : 'At the gate'}
