@@ -87,6 +87,7 @@ export function orderAdvice(order) {
     status === 'failed' &&
       `${FAILURES[failureReason] ?? 'The order failed'}, so ${wordsFor(order).undelivered}.`,
     status === 'paid' && PRINT_STEPS[order.printStatus],
+    status === 'paid' && refundDueMinor > 0 && 'Your order stands, but there was an extra charge.',
     refundDueMinor > 0 &&
       `You are due a refund of ${formatMoney(refundDueMinor, order)}. Guest services can help.`,
   ]
