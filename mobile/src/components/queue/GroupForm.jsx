@@ -7,6 +7,7 @@ import { useOffline } from '../../hooks/useOffline';
 import { useSignedIn } from '../../hooks/useSignedIn';
 import { confirm } from '../../stores/confirmation';
 import { removeGroup, saveGroup } from '../../stores/queue';
+import { holdersText } from '../../utils/queueText';
 import { toastDone } from '../../utils/toast';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -14,6 +15,7 @@ import { Field } from '../Field';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { Section } from '../Section';
+import { Text } from '../Text';
 import { GroupMembers } from './GroupMembers';
 
 const BLANK = { name: '', ticketIds: [] };
@@ -95,14 +97,19 @@ export function GroupForm({ group = BLANK, tickets, queue, notice }) {
         <Notice text="This group has a reservation. Until it is used or cancelled, only the name can change." />
       )}
       <Section title="Tickets">
-        <GroupMembers
-          tickets={tickets}
-          today={clock.today}
-          chosenIds={ticketIds}
-          otherGroups={groups.filter(({ id }) => id !== group.id)}
-          locked={locked}
-          onToggle={toggle}
-        />
+        {locked ? (
+          <Card>
+            <Text>{holdersText(group.ticketIds, tickets)}</Text>
+          </Card>
+        ) : (
+          <GroupMembers
+            tickets={tickets}
+            today={clock.today}
+            chosenIds={ticketIds}
+            otherGroups={groups.filter(({ id }) => id !== group.id)}
+            onToggle={toggle}
+          />
+        )}
       </Section>
       {Boolean(group.id) && (
         <Button

@@ -9,7 +9,7 @@ import { Text } from '../Text';
 const DATES_AT_A_TIME = 5;
 
 /** The tickets to tick, by date. `otherGroups` are those whose tickets cannot be had. */
-export function GroupMembers({ tickets, today, chosenIds, otherGroups, locked, onToggle }) {
+export function GroupMembers({ tickets, today, chosenIds, otherGroups, onToggle }) {
   const { upcoming } = visitsOf(tickets, today);
   const chosenAt = upcoming.findIndex(({ party }) =>
     party.some(({ id }) => chosenIds.includes(id)),
@@ -33,7 +33,7 @@ export function GroupMembers({ tickets, today, chosenIds, otherGroups, locked, o
                 title={ticket.holderName}
                 detail={other ? `Already in ${other.name}` : ticketText(ticket)}
                 chosen={chosenIds.includes(ticket.id)}
-                disabled={locked || Boolean(other)}
+                disabled={Boolean(other)}
                 onChange={(chosen) => onToggle(ticket, chosen)}
               />
             );
