@@ -57,7 +57,7 @@ async function finishDeletion() {
 }
 
 /** Shows and saves a newer copy of the signed-in guest's profile. */
-export async function keepProfile(user) {
+async function keepProfile(user) {
   if (user.id !== useSession.getState().user?.id) return;
   useSession.setState({ user });
   await save(PROFILE_KEY, user).catch(ignore);

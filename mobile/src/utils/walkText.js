@@ -1,6 +1,6 @@
 import { walkingMinutes } from '../../../core/router';
 
-export function distanceText(metres) {
+function distanceText(metres) {
   const rounded = Math.round(metres / 5) * 5;
   return rounded < 1000 ? `${rounded} m` : `${(metres / 1000).toFixed(1)} km`;
 }

@@ -1,8 +1,8 @@
 import { mdiClockCheckOutline, mdiPlus } from '@mdi/js';
-import { useState } from 'react';
 
 import { hasEnded, reservationStatus } from '../../../../core/queue';
 import { Button } from '../../components/Button';
+import { FewAtATime } from '../../components/FewAtATime';
 import { GuestStatus } from '../../components/GuestStatus';
 import { ReservationCard } from '../../components/queue/ReservationCard';
 import { ReturnActions } from '../../components/queue/ReturnActions';
@@ -32,7 +32,6 @@ export default function ReservationsScreen({ navigation }) {
   const reservations = useResource(reservationsResource, { pollMs: POLL_MS });
   const tickets = useSaved(ticketsResource);
   const offline = useOffline();
-  const [pastShown, setPastShown] = useState(PAST_AT_A_TIME);
 
   const notice = (
     <GuestStatus
@@ -81,14 +80,9 @@ export default function ReservationsScreen({ navigation }) {
       />
       {past.length > 0 && (
         <Section title="Past">
-          {past.slice(0, pastShown).map(cardFor)}
-          {past.length > pastShown && (
-            <Button
-              title="Show earlier reservations"
-              look="quiet"
-              onPress={() => setPastShown(pastShown + PAST_AT_A_TIME)}
-            />
-          )}
+          <FewAtATime items={past} count={PAST_AT_A_TIME} more="Show earlier reservations">
+            {cardFor}
+          </FewAtATime>
         </Section>
       )}
     </Screen>
