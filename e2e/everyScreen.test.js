@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { buildWorld } from '../server/test/support/walk/world.js';
 import { axeFaults, clippedText, smallTargets } from './support/audit.js';
 import { openPark } from './support/park.js';
-import { shot } from './support/phone.js';
+import { see, shot } from './support/phone.js';
 import { arrive, AT_THE_ENTRANCE, planTour } from './support/tour.js';
 
 const { server, newPhone } = await openPark();
@@ -13,6 +13,7 @@ const world = await buildWorld(server);
 const tour = await planTour(world);
 
 const CRASHED = /This page stopped working/;
+const OFFLINE = /offline/i;
 const NEED_NO_DATA = ['Me', 'EditProfile', 'ChangePassword', 'SignIn'];
 
 function forgetAllButTheAccount() {
@@ -73,4 +74,21 @@ test('every screen offers Retry when the server fails and nothing is saved, then
     await retry.click();
     await arrive(page, stop);
   });
+});
+
+test('every screen opens from a cold start with no signal, shows what it had, and says so', async (t) => {
+  const phone = await newPhone(t, { ...AT_THE_ENTRANCE, serviceWorkers: 'allow' });
+  await phone.signIn(world.owner);
+  const stops = tour.filter(({ signedOut }) => !signedOut);
+  for (const stop of stops) await arrive(await phone.open(stop.link), stop);
+  await phone.goOffline();
+  for (const stop of stops) {
+    await t.test(stop.screen, async () => {
+      const page = await phone.open(stop.link);
+      await arrive(page, stop);
+      await see(page, OFFLINE);
+      await shot(page, `offline/${stop.screen}`);
+      assert.equal(await page.getByText(CRASHED).count(), 0);
+    });
+  }
 });
