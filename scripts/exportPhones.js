@@ -14,10 +14,12 @@ const sizeOf = (files) =>
   [...new Set(files)].reduce((sum, file) => sum + statSync(path.join(OUTPUT, file)).size, 0);
 
 // These bundles are measured and never shipped, so their address leads nowhere.
-await runExpo(['export', '-p', 'ios', '-p', 'android', '--output-dir', OUTPUT], {
+const settings = {
   EXPO_PUBLIC_API_URL: 'https://park.invalid',
   PARK_DIR: process.env.PARK_DIR || DEMO_PARK_DIR,
-});
+};
+const args = ['export', '-p', 'ios', '-p', 'android', '--output-dir', OUTPUT];
+await runExpo(args, settings, { quiet: true });
 
 const { fileMetadata } = JSON.parse(readFileSync(path.join(OUTPUT, 'metadata.json')));
 for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, test } from 'node:test';
@@ -9,11 +8,11 @@ import dotenv from 'dotenv';
 import { parkFolder } from '../../park/test/support/parks.js';
 import { readConfig } from '../../server/config.js';
 import { secretsIn } from '../../server/demo/dataFolder.js';
-import { ROOT } from '../../server/lib/paths.js';
 import { OPERATOR_KEY } from '../../server/test/support/client.js';
 import { scratchDir } from '../../server/test/support/database.js';
 import { buy, buyTickets, payFor } from '../../server/test/support/sales.js';
 import { startTestServer, TEST_NOW } from '../../server/test/support/servers.js';
+import { runCli } from './support/runCli.js';
 
 const products = [{ id: 'day', name: 'Day ticket', priceMinor: 8400, maxPerOrder: 10 }];
 const server = await startTestServer({ PARK_DIR: parkFolder({ currency: 'JPY', products }) });
@@ -21,13 +20,7 @@ after(() => server.stop());
 const cwd = scratchDir();
 
 const run = (args, { input, ...env } = {}) =>
-  new Promise((resolve) => {
-    const options = { cwd, env: { OPERATOR_KEY, API_URL: server.url, ...env } };
-    const done = (error, out, err) => resolve({ code: error?.code ?? 0, out, err });
-    execFile(process.execPath, [path.join(ROOT, 'cli/main.js'), ...args], options, done).stdin.end(
-      input,
-    );
-  });
+  runCli(args, { cwd, input, env: { OPERATOR_KEY, API_URL: server.url, ...env } });
 
 async function operator(...args) {
   const { code, out, err } = await run(['operator', ...args]);
