@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { log } from './log.js';
@@ -19,6 +20,7 @@ async function repeat({ name, everyMs, run }, signal) {
  */
 export function startJobs(jobs) {
   const controller = new AbortController();
+  setMaxListeners(jobs.length, controller.signal);
   const running = jobs.map((job) => repeat(job, controller.signal));
   return () => {
     controller.abort();
