@@ -13,7 +13,14 @@ const APP_LAYERS = [
   ['api', 'device'],
   ['theme', 'config', 'utils'],
 ];
-const SERVER_LAYERS = [['demo'], ['routes', 'jobs'], ['controllers'], ['services'], ['models']];
+const SERVER_LAYERS = [
+  ['demo'],
+  ['routes', 'jobs'],
+  ['controllers', 'middleware', 'openapi'],
+  ['services'],
+  ['models'],
+  ['lib'],
+];
 
 const oneWay = (root, layers) =>
   layers.slice(1).map((layer, index) => ({
@@ -24,6 +31,7 @@ const oneWay = (root, layers) =>
 const zones = [
   ...oneWay('mobile/src', APP_LAYERS),
   ...oneWay('server', SERVER_LAYERS),
+  { target: 'server/*.js', from: 'server/demo' },
   { target: 'core', from: ['park', 'server', 'mobile', 'cli', 'scripts'] },
   { target: 'park', from: ['server', 'mobile', 'cli', 'scripts'] },
   { target: 'server', from: ['mobile', 'cli', 'scripts'] },
@@ -56,7 +64,10 @@ export default defineConfig([
   {
     files: ['mobile/src/**', 'core/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-properties': ['error', ...MISSING_ON_HERMES] },
+    rules: {
+      'import/no-nodejs-modules': 'error',
+      'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
+    },
   },
   { files: ['mobile/test/**'], languageOptions: { globals: globals.jest } },
 ]);
