@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import jwt from 'jsonwebtoken';
 
 import { DAY_MS } from '../../core/dates.js';
@@ -15,6 +16,15 @@ export async function openSession(userId) {
   });
 }
 
+async function findSessions(ids) {
+  const found = await Session.collection.find({ _id: { $in: ids } }).toArray();
+  const byId = new Map(found.map((session) => [session._id, session]));
+  return ids.map((id) => byId.get(id) ?? null);
+}
+
+// Calls in the same millisecond share one query. Nothing is cached, so a sign-out holds at once.
+const sessions = new DataLoader(findSessions, { cache: false, batchScheduleFn: setTimeout });
+
 /** The live session behind a token, or null. */
 export async function sessionOf(token) {
   let claims;
@@ -23,5 +33,5 @@ export async function sessionOf(token) {
   } catch {
     return null;
   }
-  return Session.collection.findOne({ _id: claims.sid });
+  return sessions.load(claims.sid);
 }
