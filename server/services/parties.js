@@ -1,5 +1,6 @@
 // Who a booking is for, and how that stays true while groups, tickets and accounts change.
 import { partyFault, sameMembers } from '../../core/queue.js';
+import { byId } from '../lib/byId.js';
 import { HttpError, notFound } from '../lib/errors.js';
 import { today } from '../lib/runtime.js';
 import { Group } from '../models/Group.js';
@@ -10,12 +11,6 @@ import { User } from '../models/User.js';
 const TICKET_FIELDS = { userId: 1, status: 1, visitDate: 1, holderName: 1 };
 
 const idsOf = (documents) => documents.map(({ _id }) => _id);
-
-async function byId(model, ids, options) {
-  if (ids.length === 0) return new Map();
-  const found = await model.collection.find({ _id: { $in: ids } }, options).toArray();
-  return new Map(found.map((document) => [document._id, document]));
-}
 
 /**
  * Writes to these guests' accounts, which is the lock on their parties. Every transaction that

@@ -2,6 +2,7 @@ import DataLoader from 'dataloader';
 import jwt from 'jsonwebtoken';
 
 import { DAY_MS } from '../../core/dates.js';
+import { byId } from '../lib/byId.js';
 import { runtime } from '../lib/runtime.js';
 import { Session } from '../models/Session.js';
 
@@ -17,9 +18,8 @@ export async function openSession(userId) {
 }
 
 async function findSessions(ids) {
-  const found = await Session.collection.find({ _id: { $in: ids } }).toArray();
-  const byId = new Map(found.map((session) => [session._id, session]));
-  return ids.map((id) => byId.get(id) ?? null);
+  const found = await byId(Session, ids);
+  return ids.map((id) => found.get(id) ?? null);
 }
 
 // Calls in the same millisecond share one query. Nothing is cached, so a sign-out holds at once.
