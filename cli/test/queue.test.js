@@ -14,7 +14,8 @@ const operator = (...args) =>
   });
 
 test('staff add a slot and scan its guest, and a refusal exits 2', async () => {
-  const { out } = await operator('add-slot', 'comet', minutesOn(30), minutesOn(45), '12');
+  const { code, out } = await operator('add-slot', 'comet', minutesOn(30), minutesOn(45), '12');
+  assert.equal(code, 0);
   assert.match(out, /T10:30:00.000Z to .* 12 places/);
   const guest = await guestWith(server, 1);
   await book(guest, { id: out.split(' ')[0] }, guest.ids).expect(201);
@@ -22,5 +23,5 @@ test('staff add a slot and scan its guest, and a refusal exits 2', async () => {
   const scan = () => operator('ride-scan', guest.tickets[0].shortCode, '--place', 'comet');
   assert.deepEqual(await scan(), { code: 2, out: `tooEarly  from ${minutesOn(30)}\n`, err: '' });
   await server.setClock(minutesOn(30));
-  assert.equal((await scan()).out, 'redeemed\n');
+  assert.deepEqual(await scan(), { code: 0, out: 'redeemed\n', err: '' });
 });

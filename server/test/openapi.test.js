@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
-import path from 'node:path';
 import { after, test } from 'node:test';
-import { promisify } from 'node:util';
 
 import { Validator } from '@seriousme/openapi-schema-validator';
 
-import { ROOT } from '../lib/paths.js';
+import { runCli } from '../../cli/test/support/runCli.js';
 import { bodyOf } from './support/sales.js';
 import { startTestServer } from './support/servers.js';
 
@@ -59,7 +56,7 @@ test('it gives the parameters, bodies, replies and access of the routes', () => 
 });
 
 test('the command prints the same document, with no settings or database', async () => {
-  const command = [path.join(ROOT, 'cli/main.js'), 'openapi'];
-  const { stdout } = await promisify(execFile)(process.execPath, command, { env: {} });
-  assert.deepEqual(JSON.parse(stdout), document);
+  const { code, out, err } = await runCli(['openapi'], { env: {} });
+  assert.equal(code, 0, err);
+  assert.deepEqual(JSON.parse(out), document);
 });

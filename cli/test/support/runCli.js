@@ -7,6 +7,6 @@ import { ROOT } from '../../../server/lib/paths.js';
 export const runCli = (args, { input, ...options } = {}) =>
   new Promise((resolve) => {
     const command = [path.join(ROOT, 'cli/main.js'), ...args];
-    const done = (error, out, err) => resolve({ code: error?.code ?? 0, out, err });
+    const done = (error, out, err) => resolve({ code: error ? error.code : 0, out, err });
     execFile(process.execPath, command, options, done).stdin.end(input);
   });
