@@ -5,15 +5,12 @@ import { useParkClock } from './useParkClock';
 import { useResource } from './useResource';
 import { useSignedIn } from './useSignedIn';
 
-// A guest who opens their pictures has often just stepped off a ride.
-const POLL_MS = 10_000;
-
 /** The guest's unexpired `media`, its `status` for a ResourceStatus, and the park's `clock`. */
-export function useMedia() {
+export function useMedia(pollMs = MINUTE_MS) {
   const signedIn = useSignedIn();
   const clock = useParkClock(MINUTE_MS);
   const park = useResource(parkResource);
-  const all = useResource(mediaResource, { pollMs: POLL_MS });
+  const all = useResource(mediaResource, { pollMs });
   const status = clock.parkTime ? all : park;
   const known = (signedIn && clock.parkTime && all.data) || [];
   return {

@@ -13,10 +13,12 @@ import { useSignedIn } from '../../hooks/useSignedIn';
 import { selfieResource } from '../../stores/photos';
 
 const TITLE = 'My Media';
+// A guest who opens their pictures has often just stepped off a ride.
+const POLL_MS = 10_000;
 
 export default function MediaScreen({ navigation }) {
   const signedIn = useSignedIn();
-  const { media, status, clock } = useMedia();
+  const { media, status, clock } = useMedia(POLL_MS);
   const selfie = useResource(selfieResource).data?.selfie;
 
   if (!signedIn) {
